@@ -1,0 +1,12 @@
+export * from './collections';
+export * from './dates';
+export * from './decimal';
+export * from './define-record';
+export * as field from './fields';
+export * from './format';
+export * from './holidays';
+export * from './limits';
+export * from './memoize';
+export * from './typed-date';
+export * from './typed-number';
+export * from './working';

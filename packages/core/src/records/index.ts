@@ -1,0 +1,5 @@
+export * from './apply';
+export * from './changes';
+export * from './draft';
+export * from './portfolio';
+export * from './registry';
