@@ -1,0 +1,3 @@
+export { createPreference, preferencesLoaded } from './preferences';
+export { secrets } from './secrets';
+export { shelf } from './shelf';
