@@ -1,1 +1,3 @@
+export * from './deadlines';
+export * from './estimates';
 export * from './schemas';
