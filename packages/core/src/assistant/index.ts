@@ -1,1 +1,5 @@
+export * from './caps';
+export * from './quotes';
+export * from './requests';
+export * from './review-results';
 export * from './schemas';

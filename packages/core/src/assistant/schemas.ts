@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRecord, field, LIMITS, type RowOf } from '../common';
 
 export const GROUND_TYPES = ['entity', 'document', 'text'] as const;
+export const MESSAGE_ROLES = ['user', 'assistant'] as const;
 export const REVIEW_KINDS = ['contract', 'tax_form', 'filing'] as const;
 
 const conversations = defineRecord({
@@ -27,6 +28,10 @@ const conversations = defineRecord({
       when: { field: 'groundType', equals: 'document' },
     },
   ],
+  check: ({ groundType, groundId, pastedText }) => {
+    const missing = groundType === 'text' ? !pastedText && 'pastedText' : !groundId && 'groundId';
+    return missing ? [{ code: 'grounding_missing', field: missing, message: 'Required' }] : [];
+  },
   title: () => 'Conversation',
 });
 
@@ -35,8 +40,9 @@ const messages = defineRecord({
   scope: 'owner',
   fields: {
     conversationId: field.id(),
-    role: field.choice(['user', 'assistant']),
+    role: field.choice(MESSAGE_ROLES),
     content: field.text(LIMITS.bodyBytes),
+    isSample: field.flag(),
   },
   references: [{ field: 'conversationId', to: 'conversations', onDelete: 'cascade' }],
   title: () => 'Message',
@@ -59,3 +65,5 @@ export const assistantRecordTypes = { conversations, messages, reviews };
 export type Conversation = RowOf<typeof conversations>;
 export type Message = RowOf<typeof messages>;
 export type Review = RowOf<typeof reviews>;
+export type GroundType = Conversation['groundType'];
+export type ReviewKind = Review['kind'];

@@ -1,0 +1,3 @@
+export * from './ai-provider';
+export * from './openai-compatible';
+export * from './sample';
