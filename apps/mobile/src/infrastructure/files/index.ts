@@ -1,0 +1,14 @@
+import { device } from './device';
+
+export { safeFileName } from './file-name';
+export { FileTooLargeError, pickFile } from './pick';
+export type { NamedFile, TypedFile } from './types';
+
+/** Opens the share sheet on a phone, and downloads on the web. */
+export const saveFile = device.save;
+
+/** Hands the file to the system's viewer. */
+export const viewFile = device.view;
+
+/** Removes every copy made for picking, viewing or sharing. Runs at launch and at sign-out. */
+export const clearTemporaryFiles = device.clearTemporary;

@@ -1,0 +1,21 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+export interface NamedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface TypedFile extends NamedFile {
+  mimeType: string;
+}
+
+/** What the phone and the web each do in their own way. */
+export interface DeviceFiles {
+  sizeOf(picked: DocumentPickerAsset): number;
+  read(picked: DocumentPickerAsset): Promise<Uint8Array>;
+  /** Removes the picker's copy, never the user's own file. */
+  release(picked: DocumentPickerAsset): void;
+  save(file: TypedFile): Promise<void>;
+  view(file: TypedFile): Promise<void>;
+  clearTemporary(): void;
+}
