@@ -1,0 +1,108 @@
+import { earlierOf, type IsoDate } from '../../common';
+import { isOptionKind, kindOf, type Departure, type Grant, type GrantKind } from '../schemas';
+import { vestedOn } from '../vesting';
+import { scaleShares, type Ratio } from './ratios';
+
+/** The part of one grant that one person holds in one class. */
+export interface Lot {
+  memberId: string;
+  shareClassId: string;
+  /** Stock, unexercised options and unvested RSUs together. */
+  shares: number;
+}
+
+/** All that has become of one grant. Counts are in today's shares, after any splits. */
+export interface Account {
+  grant: Grant;
+  kind: GrantKind;
+  /** The first is the grant's own holder and class. */
+  lots: Lot[];
+  /** The lot with the unexercised options and whatever is unvested. */
+  home: Lot;
+  options: number;
+  /** Where the schedule now stops: shares taken back or accelerated come off its end. */
+  vestingTarget: number;
+  /** The splits and conversions between the grant's own numbers and the home lot's. */
+  ratios: readonly Ratio[];
+  /** Where unvested shares and unexercised options go back to. */
+  optionPoolId: string | null;
+  departure: Departure | null;
+  lastExerciseDay: IsoDate | null;
+}
+
+/** A lot on a day, in four parts that add up to its shares. */
+export interface LotParts {
+  vestedStock: number;
+  unvestedStock: number;
+  vestedOptions: number;
+  /** Unvested RSUs count here: like options, they are not stock yet. */
+  unvestedOptions: number;
+}
+
+const NO_RATIOS: readonly Ratio[] = [];
+
+export function openAccount(grant: Grant): Account {
+  const kind = kindOf(grant);
+  const isOption = isOptionKind(kind);
+  const home = { memberId: grant.memberId, shareClassId: grant.shareClassId, shares: grant.shares };
+  return {
+    grant,
+    kind,
+    lots: [home],
+    home,
+    options: isOption ? grant.shares : 0,
+    vestingTarget: grant.shares,
+    ratios: NO_RATIOS,
+    optionPoolId: grant.optionPoolId,
+    departure: null,
+    lastExerciseDay: isOption ? grant.expirationDate : null,
+  };
+}
+
+export const findLot = (account: Account, memberId: string, shareClassId: string) =>
+  account.lots.find((lot) => lot.memberId === memberId && lot.shareClassId === shareClassId);
+
+function scheduledBy({ grant, departure, ratios }: Account, date: IsoDate): number {
+  const vested = vestedOn(grant, departure ? earlierOf(date, departure.date) : date);
+  return ratios.reduce(scaleShares, vested);
+}
+
+export const unvestedOn = (account: Account, date: IsoDate) =>
+  Math.max(0, account.vestingTarget - scheduledBy(account, date));
+
+/** Exercises take the earliest-vesting shares, so the options left are the last to vest. */
+export function partsOf(account: Account, lot: Lot, date: IsoDate): LotParts {
+  const isHome = lot === account.home;
+  const unvested = isHome ? unvestedOn(account, date) : 0;
+  const options = account.kind === 'rsu' ? unvested : isHome ? account.options : 0;
+  const unvestedOptions = Math.min(unvested, options);
+  const unvestedStock = unvested - unvestedOptions;
+  return {
+    vestedStock: lot.shares - options - unvestedStock,
+    unvestedStock,
+    vestedOptions: options - unvestedOptions,
+    unvestedOptions,
+  };
+}
+
+/** Scales the schedule along with the home lot, whose shares must be scaled already. */
+export function scaleVesting(account: Account, ratio: Ratio, date: IsoDate) {
+  account.ratios = [...account.ratios, ratio];
+  // Rounding must not leave more unvested than is held.
+  account.vestingTarget = Math.min(
+    scaleShares(account.vestingTarget, ratio),
+    scheduledBy(account, date) + account.home.shares,
+  );
+}
+
+export function splitAccount(account: Account, shareClassId: string, ratio: Ratio, date: IsoDate) {
+  for (const lot of account.lots) {
+    if (lot.shareClassId !== shareClassId) continue;
+    const options = lot === account.home ? account.options : 0;
+    const scaledOptions = scaleShares(options, ratio);
+    lot.shares = scaleShares(lot.shares - options, ratio) + scaledOptions;
+    if (lot !== account.home) continue;
+    account.options = scaledOptions;
+    scaleVesting(account, ratio, date);
+  }
+}
