@@ -1,8 +1,9 @@
 import { device } from './device';
+import { zips } from './zips';
 
 export { safeFileName } from './file-name';
-export { FileTooLargeError, pickFile } from './pick';
-export type { NamedFile, TypedFile } from './types';
+export { FileTooLargeError, pickFile, pickZip, type PickedZip } from './pick';
+export type { NamedFile, TypedFile, ZipWriter } from './types';
 
 /** Opens the share sheet on a phone, and downloads on the web. */
 export const saveFile = device.save;
@@ -12,3 +13,5 @@ export const viewFile = device.view;
 
 /** Removes every copy made for picking, viewing or sharing. Runs at launch and at sign-out. */
 export const clearTemporaryFiles = device.clearTemporary;
+
+export const createZip = zips.create;

@@ -19,3 +19,23 @@ export interface DeviceFiles {
   view(file: TypedFile): Promise<void>;
   clearTemporary(): void;
 }
+
+export interface ZipWriter {
+  add(path: string, bytes: Uint8Array): void;
+  /** Packs what was added, and hands the zip to the user under `name`. */
+  save(name: string): Promise<void>;
+  /** Removes what was added. Call it whether or not the zip was saved. */
+  discard(): void;
+}
+
+export interface ZipReader {
+  paths: string[];
+  read(path: string): Promise<Uint8Array>;
+}
+
+export interface Zips {
+  create(): ZipWriter;
+  open(picked: DocumentPickerAsset): Promise<ZipReader>;
+}
+
+export const ZIP_TYPE = 'application/zip';
