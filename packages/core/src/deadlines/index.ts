@@ -1,1 +1,3 @@
 export * from './deadline';
+export * from './feed';
+export * from './timing';

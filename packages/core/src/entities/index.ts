@@ -1,5 +1,7 @@
 export * from './calendar';
+export * from './classification';
 export * from './deadlines';
 export * from './ein';
 export * from './registrations';
 export * from './schemas';
+export * from './search';

@@ -1,1 +1,3 @@
+export * from './directory';
+export * from './identity';
 export * from './schemas';
