@@ -3,3 +3,4 @@ export * from './quotes';
 export * from './requests';
 export * from './review-results';
 export * from './schemas';
+export * from './file-text';

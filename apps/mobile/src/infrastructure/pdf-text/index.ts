@@ -1,0 +1,1 @@
+export { usePdfReader } from './use-pdf-reader';
