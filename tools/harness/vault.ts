@@ -1,0 +1,77 @@
+// What a device does to the vault, in Node. It follows docs/security.md and shares no code with the
+// app, so the tests that mix the two also check the documented format.
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  pbkdf2Sync,
+  randomBytes,
+  randomUUID,
+} from 'node:crypto';
+import { detectFormat, KEY_ITERATIONS, SALT_BYTES, SEALED_PREFIX } from '@entitybook/core/vault';
+
+function encrypt(key, iv, plain, context) {
+  const cipher = createCipheriv('aes-256-gcm', key, iv).setAAD(Buffer.from(context));
+  return Buffer.concat([cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
+}
+
+function seal(key, plain, context) {
+  const iv = randomBytes(12);
+  return Buffer.concat([iv, encrypt(key, iv, plain, context)]).toString('base64');
+}
+
+/** The body of `PUT /profile/vault-key`. */
+export function wrapVaultKey(vaultKey, passphrase) {
+  const salt = randomBytes(SALT_BYTES);
+  const wrappingKey = pbkdf2Sync(passphrase.normalize('NFC'), salt, KEY_ITERATIONS, 32, 'sha256');
+  return {
+    wrappedVaultKey: seal(wrappingKey, vaultKey, 'vault-key'),
+    keySalt: salt.toString('base64'),
+    keyIterations: KEY_ITERATIONS,
+    verifier: createHmac('sha256', vaultKey).update('verifier').digest('base64'),
+  };
+}
+
+export async function createVaultKey(api, passphrase) {
+  const vaultKey = randomBytes(32);
+  await api.put('/profile/vault-key', wrapVaultKey(vaultKey, passphrase));
+  return vaultKey;
+}
+
+/** Opens a wrapped key or a sealed text. */
+export function unseal(key, base64, context) {
+  const sealed = Buffer.from(base64, 'base64');
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
+  decipher.setAAD(Buffer.from(context)).setAuthTag(sealed.subarray(-16));
+  return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+}
+
+export async function unlockVault(api, passphrase) {
+  const { wrappedVaultKey, keySalt, keyIterations } = await api.get('/profile');
+  const salt = Buffer.from(keySalt, 'base64');
+  const wrappingKey = pbkdf2Sync(passphrase.normalize('NFC'), salt, keyIterations, 32, 'sha256');
+  return unseal(wrappingKey, wrappedVaultKey, 'vault-key');
+}
+
+export const sealText = (vaultKey, text, rowId) =>
+  SEALED_PREFIX + seal(vaultKey, text, `text:${rowId}`);
+
+/** Encrypts and uploads `bytes`, and returns the new document. */
+export async function uploadDocument(api, vaultKey, { bytes, ...details }) {
+  const [id, key, iv] = [randomUUID(), randomBytes(32), randomBytes(12)];
+  await api.post('/documents/upload-url', { id, sizeBytes: bytes.length });
+  const response = await api.fetch(`/uploads/${id}`, {
+    method: 'PUT',
+    headers: { 'content-type': 'application/octet-stream' },
+    body: encrypt(key, iv, bytes, `file:${id}`),
+  });
+  if (!response.ok) throw new Error(`The upload was answered with ${response.status}`);
+  return api.post('/documents', {
+    ...details,
+    id,
+    mime: await detectFormat(details.fileName, bytes),
+    sizeBytes: bytes.length,
+    iv: iv.toString('base64'),
+    wrappedFileKey: seal(vaultKey, key, `file-key:${id}`),
+  });
+}
