@@ -5,11 +5,12 @@ import { RECORD_NAMES, type Fields, type RecordName, type Row } from './registry
 const recordName = z.enum(RECORD_NAMES);
 
 /** One step of a write. A list of them is saved whole or not at all. */
-export type Change = {
+export type Change = Save | { op: 'delete'; type: RecordName; id: string; version?: number };
+
+type Save = {
   [Name in RecordName]:
     | { op: 'create'; type: Name; id: string; fields: Partial<Fields<Name>> }
-    | { op: 'update'; type: Name; id: string; version?: number; fields: Partial<Fields<Name>> }
-    | { op: 'delete'; type: Name; id: string; version?: number };
+    | { op: 'update'; type: Name; id: string; version?: number; fields: Partial<Fields<Name>> };
 }[RecordName];
 
 export const historyEntrySchema = z.object({

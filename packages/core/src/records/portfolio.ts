@@ -1,3 +1,4 @@
+import { indexById } from '../common';
 import {
   ENTITY_RECORD_NAMES,
   OWNER_RECORD_NAMES,
@@ -33,3 +34,18 @@ export const EMPTY_PORTFOLIO: Portfolio = { entities: [], owner: emptyLists(OWNE
 
 export const findEntity = (portfolio: Portfolio, entityId: string | null | undefined) =>
   portfolio.entities.find((records) => records.entity.id === entityId);
+
+/** Looks among an entity's rows or, without `entityId`, among the owner's own. */
+export function findRow<Name extends RecordName>(
+  portfolio: Portfolio,
+  type: Name,
+  id: string,
+  entityId?: string | null,
+) {
+  if (type === 'entities') return findEntity(portfolio, id)?.entity as Row<Name> | undefined;
+  const lists: Partial<RowLists<RecordName>> | undefined = entityId
+    ? findEntity(portfolio, entityId)
+    : portfolio.owner;
+  const rows = lists?.[type] as readonly Row[] | undefined;
+  return (rows && indexById(rows).get(id)) as Row<Name> | undefined;
+}

@@ -1,3 +1,4 @@
+import { formatNumber } from '@entitybook/core/common';
 import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 
@@ -17,6 +18,12 @@ const i18n = new I18n(
   {},
   { defaultLocale: 'en', locale: getLocales()[0].languageCode ?? 'en', enableFallback: true },
 );
+
+// One pass, so that a name which itself holds `%{...}` stays text.
+i18n.interpolate = (_, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+    name === 'count' ? formatNumber(values.count ?? 0) : String(values[name]),
+  );
 
 /**
  * Registers a feature's English strings and returns their typed lookup. `%{name}` takes a value,

@@ -1,0 +1,8 @@
+import { Tabs } from 'expo-router';
+import { MainTabBar } from '@/components';
+
+export default function TabsLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabBar {...props} />} />
+  );
+}

@@ -1,0 +1,4 @@
+export { accessToken, apiUrl, renewAccessToken } from './client';
+export { ApiError, messageOf } from './errors';
+export * as api from './generated/sdk.gen';
+export * from './session';
