@@ -22,6 +22,9 @@ export interface OwnerPercent {
 
 const unitsOf = (percent: Decimal) => new Big(percent).times(UNITS_PER_PERCENT);
 
+export const percentOfUnits = (units: number): Decimal =>
+  new Big(units).div(UNITS_PER_PERCENT).toFixed();
+
 /** The owners are kept as plain percentages, so no share count should be shown. */
 export const usesPercentages = (records: EntityRecords) =>
   records.shareClasses.some((shareClass) => shareClass.isPercentage);
@@ -34,7 +37,7 @@ export const canUsePercentages = (records: EntityRecords) =>
 export const percentagesOn = (records: EntityRecords, date: IsoDate): OwnerPercent[] =>
   [...holdingsOn(records, date).byMember].map(([memberId, units]) => ({
     memberId,
-    percent: new Big(units).div(UNITS_PER_PERCENT).toFixed(),
+    percent: percentOfUnits(units),
   }));
 
 export function checkPercentages(percents: readonly Decimal[]): Violation[] {

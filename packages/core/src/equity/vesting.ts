@@ -74,7 +74,8 @@ function wholeMonthsBetween(start: IsoDate, end: IsoDate): number {
 }
 
 /** What the terms alone have vested by the end of a day. Nothing vests before the grant exists. */
-export function vestedOn(terms: VestingTerms, date: IsoDate): number {
+export function vestedOn(terms: VestingTerms, asOf: IsoDate, endedOn?: IsoDate): number {
+  const date = endedOn && endedOn < asOf ? endedOn : asOf;
   if (date < terms.grantDate) return 0;
   if (!hasVesting(terms)) return terms.shares;
   if (terms.tranches.length === 0) {
@@ -110,8 +111,9 @@ function gathered(tranches: Tranche[], grantDate: IsoDate): Tranche[] {
   return [...byDate].map(([date, shares]) => ({ date, shares }));
 }
 
-/** The dated tranches that the terms give, in order. */
-export function vestingSchedule(terms: VestingTerms): Tranche[] {
+/** The dated tranches that the terms give, in order, up to the day that service ended. */
+export function vestingSchedule(terms: VestingTerms, endedOn?: IsoDate): Tranche[] {
+  if (endedOn) return vestingSchedule(terms).filter(({ date }) => date <= endedOn);
   if (terms.tranches.length > 0) {
     const dated = terms.tranches.filter((tranche): tranche is Tranche => tranche.date !== null);
     dated.sort((a, b) => compareDates(a.date, b.date));

@@ -1,6 +1,6 @@
-import { earlierOf, type IsoDate } from '../../common';
+import { compareDates, type IsoDate } from '../../common';
 import { isOptionKind, kindOf, type Departure, type Grant, type GrantKind } from '../schemas';
-import { vestedOn } from '../vesting';
+import { vestedOn, vestingSchedule, type Tranche } from '../vesting';
 import { scaleShares, type Ratio } from './ratios';
 
 /** The part of one grant that one person holds in one class. */
@@ -24,6 +24,7 @@ export interface Account {
   vestingTarget: number;
   /** The splits and conversions between the grant's own numbers and the home lot's. */
   ratios: readonly Ratio[];
+  accelerations: readonly Tranche[];
   /** Where unvested shares and unexercised options go back to. */
   optionPoolId: string | null;
   departure: Departure | null;
@@ -39,7 +40,7 @@ export interface LotParts {
   unvestedOptions: number;
 }
 
-const NO_RATIOS: readonly Ratio[] = [];
+const NONE: readonly never[] = [];
 
 export function openAccount(grant: Grant): Account {
   const kind = kindOf(grant);
@@ -52,7 +53,8 @@ export function openAccount(grant: Grant): Account {
     home,
     options: isOption ? grant.shares : 0,
     vestingTarget: grant.shares,
-    ratios: NO_RATIOS,
+    ratios: NONE,
+    accelerations: NONE,
     optionPoolId: grant.optionPoolId,
     departure: null,
     lastExerciseDay: isOption ? grant.expirationDate : null,
@@ -63,12 +65,24 @@ export const findLot = (account: Account, memberId: string, shareClassId: string
   account.lots.find((lot) => lot.memberId === memberId && lot.shareClassId === shareClassId);
 
 function scheduledBy({ grant, departure, ratios }: Account, date: IsoDate): number {
-  const vested = vestedOn(grant, departure ? earlierOf(date, departure.date) : date);
-  return ratios.reduce(scaleShares, vested);
+  return ratios.reduce(scaleShares, vestedOn(grant, date, departure?.date));
 }
 
 export const unvestedOn = (account: Account, date: IsoDate) =>
   Math.max(0, account.vestingTarget - scheduledBy(account, date));
+
+/** What has vested and will vest, after accelerations, buy-backs, a departure and splits. */
+export function tranchesOf(account: Account): (Tranche & { isAccelerated: boolean })[] {
+  let vested = 0;
+  const scheduled = vestingSchedule(account.grant, account.departure?.date).map(({ date }) => {
+    const shares = Math.min(scheduledBy(account, date), account.vestingTarget) - vested;
+    vested += shares;
+    return { date, shares, isAccelerated: false };
+  });
+  return [...scheduled, ...account.accelerations.map((each) => ({ ...each, isAccelerated: true }))]
+    .filter(({ shares }) => shares > 0)
+    .sort((a, b) => compareDates(a.date, b.date));
+}
 
 /** Exercises take the earliest-vesting shares, so the options left are the last to vest. */
 export function partsOf(account: Account, lot: Lot, date: IsoDate): LotParts {
@@ -88,6 +102,10 @@ export function partsOf(account: Account, lot: Lot, date: IsoDate): LotParts {
 /** Scales the schedule along with the home lot, whose shares must be scaled already. */
 export function scaleVesting(account: Account, ratio: Ratio, date: IsoDate) {
   account.ratios = [...account.ratios, ratio];
+  account.accelerations = account.accelerations.map((tranche) => ({
+    ...tranche,
+    shares: scaleShares(tranche.shares, ratio),
+  }));
   // Rounding must not leave more unvested than is held.
   account.vestingTarget = Math.min(
     scaleShares(account.vestingTarget, ratio),

@@ -96,6 +96,7 @@ export function applyShareEvent(book: Book, event: ShareEvent) {
   const entry = { kind, date, source, shares, unvested: Math.min(shares, reach.unvested) };
   if (kind === 'acceleration') {
     account.vestingTarget -= shares;
+    account.accelerations = [...account.accelerations, { date, shares }];
     book.entries.push({ ...entry, issuedChange: 0, ...lotFields(account, lot) });
     return;
   }

@@ -1,16 +1,16 @@
 import { addDays, earlierOf, formatDate, formatNumber, type IsoDate } from '../../common';
-import { isOptionKind, type Departure, type Exercise, type Grant } from '../schemas';
+import { isOptionKind, kindOf, type Departure, type Exercise, type Grant } from '../schemas';
 import { openAccount, partsOf, type Account, type Lot } from './account';
 import { memberName, refuse, type Book, type LedgerEntry } from './book';
 
-export const USUAL_EXERCISE_WINDOW_DAYS = 90;
+const USUAL_EXERCISE_WINDOW_DAYS = 90;
 
 export const windowEndOf = (departure: Pick<Departure, 'date' | 'exerciseUntil'>) =>
   departure.exerciseUntil ?? addDays(departure.date, USUAL_EXERCISE_WINDOW_DAYS);
 
 /** What the holder pays for one share, as written on the grant. */
 export const priceOf = (grant: Grant) =>
-  grant.kind && isOptionKind(grant.kind)
+  isOptionKind(kindOf(grant))
     ? (grant.exercisePrice ?? grant.pricePerShare)
     : (grant.pricePerShare ?? grant.exercisePrice);
 
