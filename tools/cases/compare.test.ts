@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { differences } from './compare';
+import { differences, leading } from './compare';
 
 test('compares only the expected keys, at every depth', () => {
   expect(differences({ a: [{ b: 'x' }] }, { a: [{ b: 'x', c: 1 }], d: 2 })).toEqual([]);
@@ -22,4 +22,10 @@ test.each([null, undefined, '', false, [], NaN])('%j is not zero', (value) => {
 
 test('text is compared as text', () => {
   expect(differences('012345678', '12345678')).toEqual(['result']);
+});
+
+test('a list marked as leading may be longer, but not shorter or different', () => {
+  expect(differences([1], leading([1, 2]))).toEqual([]);
+  expect(differences([1, 2], leading([1]))).toEqual(['result.length']);
+  expect(differences([2], leading([1, 2]))).toEqual(['result.0']);
 });

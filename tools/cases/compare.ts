@@ -8,6 +8,21 @@ function asNumber(value) {
   return DECIMAL.test(String(value)) ? Number(value) : NaN;
 }
 
+const leadingLists = new WeakSet();
+
+/** Marks a result list of which a case gives only the first items. */
+export function leading(list) {
+  leadingLists.add(list);
+  return list;
+}
+
+function lengthMatches(expected, actual) {
+  if (!Array.isArray(actual)) return false;
+  return leadingLists.has(actual)
+    ? actual.length >= expected.length
+    : actual.length === expected.length;
+}
+
 /** The paths at which `actual` differs from `expected`. Keys that `expected` lacks are ignored. */
 export function differences(expected, actual, tolerance = DEFAULT_TOLERANCE, path = 'result') {
   if (typeof expected === 'number') {
@@ -16,7 +31,7 @@ export function differences(expected, actual, tolerance = DEFAULT_TOLERANCE, pat
   }
   if (expected === null || typeof expected !== 'object') return expected === actual ? [] : [path];
   if (actual === null || typeof actual !== 'object') return [path];
-  if (Array.isArray(expected) && !(Array.isArray(actual) && actual.length === expected.length)) {
+  if (Array.isArray(expected) && !lengthMatches(expected, actual)) {
     return [`${path}.length`];
   }
   return Object.entries(expected).flatMap(([key, value]) =>
