@@ -1,0 +1,25 @@
+import { formatDate, formatNumber, formatPrice } from '../../common';
+import { formatEin } from '../../entities';
+import { KINDS } from './kinds';
+import type { Column, TableKind, Values } from './kinds/kind';
+
+const INITIALS = ['iso', 'nso', 'rsu'];
+
+const FORMATS: Partial<Record<Column['type'], (value: string) => string>> = {
+  date: formatDate,
+  count: formatNumber,
+  amount: formatPrice,
+  percent: (rate) => `${rate}%`,
+  quarter: (quarter) => `Q${quarter}`,
+  ein: (ein) => (/^\d{9}$/.test(ein) ? formatEin(ein) : ein),
+  flag: (flag) => (flag === 'true' ? 'yes' : 'no'),
+  choice: (word) => (INITIALS.includes(word) ? word.toUpperCase() : word.replace('_', ' ')),
+};
+
+/** A row as it was understood, with nothing rounded. */
+export const describeValues = (kind: TableKind, values: Values) =>
+  KINDS[kind].columns.flatMap(({ key, heading, type }) => {
+    const value = values[key];
+    if (value == null || value === '') return [];
+    return { label: heading, text: (FORMATS[type] ?? String)(String(value)) };
+  });
