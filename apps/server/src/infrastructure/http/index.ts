@@ -1,0 +1,5 @@
+export * from './error-handler';
+export * from './openapi';
+export * from './problem';
+export * from './schemas';
+export * from './json-body';
