@@ -1,2 +1,3 @@
 export * from './read';
 export * from './schema';
+export * from './without-rows';

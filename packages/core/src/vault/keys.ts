@@ -24,19 +24,23 @@ export const vaultKeyInputSchema = keyWrappingSchema.extend({
 
 export type VaultKeyInput = z.output<typeof vaultKeyInputSchema>;
 
+const TOO_SHORT = `Use at least ${SHORTEST_PASSPHRASE} characters`;
+
 const normalised = (passphrase: string) => passphrase.normalize('NFC');
 
 export const newPassphraseSchema = z
   .object({
     passphrase: z
-      .string()
+      .string(TOO_SHORT)
       .refine(
         (typed) => Array.from(normalised(typed).trim()).length >= SHORTEST_PASSPHRASE,
-        `Use at least ${SHORTEST_PASSPHRASE} characters`,
+        TOO_SHORT,
       ),
-    repeated: z.string(),
+    repeated: z.string('Type it once more'),
   })
   .refine(({ passphrase, repeated }) => normalised(passphrase) === normalised(repeated), {
     path: ['repeated'],
     message: 'The two passphrases differ',
   });
+
+export const passphraseSchema = z.string('Required');

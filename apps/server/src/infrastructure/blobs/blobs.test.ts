@@ -81,6 +81,6 @@ describe.each(Object.entries(stores))('blobs on %s', (_, store) => {
 test('on disk, blobs are private and failed writes leave no file', () => {
   const entries = readdirSync(directory, { recursive: true });
   expect(entries.length).toBeGreaterThan(0);
-  expect(entries.filter((name) => name.startsWith('partial-'))).toEqual([]);
+  expect(entries.filter((name) => name.endsWith('.partial'))).toEqual([]);
   expect(entries.filter((name) => statSync(join(directory, name)).mode & 0o077)).toEqual([]);
 });

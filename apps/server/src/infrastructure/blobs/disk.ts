@@ -1,7 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, posix, resolve } from 'node:path';
 import { checkedKey, exactly, type BlobInfo, type BlobStore } from './blob-store';
+
+/** Ends the name of a file that is still being written, or was when the server crashed. */
+const PARTIAL = '.partial';
 
 function nullIfMissing(error: NodeJS.ErrnoException) {
   if (error.code !== 'ENOENT') throw error;
@@ -35,12 +37,10 @@ export function diskBlobStore(directory: string): BlobStore {
     list,
     async put(key, body, size) {
       const path = pathOf(key);
-      // After a crash this is listed as a blob that no row names, so the sweep removes it.
-      const partial = join(root, `partial-${randomUUID()}`);
-      await mkdir(root, { recursive: true, mode: 0o700 });
+      const partial = path + PARTIAL;
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
       try {
         await writeFile(partial, exactly(size, body), { mode: 0o600, flush: true });
-        await mkdir(dirname(path), { recursive: true, mode: 0o700 });
         await rename(partial, path);
       } finally {
         await rm(partial, { force: true });
@@ -54,7 +54,7 @@ export function diskBlobStore(directory: string): BlobStore {
       return file && { size: (await file.stat()).size, body: file.createReadStream() };
     },
     async delete(key) {
-      await rm(pathOf(key), { force: true });
+      for (const suffix of ['', PARTIAL]) await rm(pathOf(key) + suffix, { force: true });
     },
   };
 }
