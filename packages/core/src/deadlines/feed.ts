@@ -1,10 +1,13 @@
 import { compareDates, memoize, type IsoDate } from '../common';
 import { entityDeadlines } from '../entities';
+import { equityDeadlines } from '../equity';
 import type { EntityRecords, Portfolio } from '../records';
+import { taxDeadlines } from '../taxes';
 import { DEADLINE_KINDS, type Deadline } from './deadline';
 
-const datesOfEntity = memoize((records: EntityRecords, _today: IsoDate): Deadline[] => [
+const datesOfEntity = memoize((records: EntityRecords, today: IsoDate): Deadline[] => [
   ...entityDeadlines(records),
+  ...equityDeadlines(records, today),
 ]);
 
 const soonestFirst = (a: Deadline, b: Deadline) =>
@@ -12,5 +15,8 @@ const soonestFirst = (a: Deadline, b: Deadline) =>
 
 /** Every open date of the owner and of each entity, soonest first. */
 export const deadlineFeed = memoize((portfolio: Portfolio, today: IsoDate): Deadline[] =>
-  portfolio.entities.flatMap((records) => datesOfEntity(records, today)).sort(soonestFirst),
+  [
+    ...portfolio.entities.flatMap((records) => datesOfEntity(records, today)),
+    ...taxDeadlines(portfolio, today),
+  ].sort(soonestFirst),
 );

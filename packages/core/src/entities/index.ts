@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './classification';
+export * from './completeness';
 export * from './deadlines';
 export * from './ein';
 export * from './registrations';

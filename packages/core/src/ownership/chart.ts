@@ -17,7 +17,6 @@ export interface ChartNode {
   lookThrough: Big;
   /** For each level down to its own, whether that level's line runs on to a later node. */
   lines: boolean[];
-  hasChildren: boolean;
   /** Drawn before under another holder, so what it holds is not drawn again. */
   isRepeat: boolean;
 }
@@ -65,7 +64,6 @@ export const ownershipChart = memoize((portfolio: Portfolio, date: IsoDate): Own
       direct,
       lookThrough: myShareOf(portfolio, id, date),
       lines,
-      hasChildren: !isRepeat && stakesByHolder.has(id),
       isRepeat,
     });
     if (!isRepeat) drawHeldBy(id, lines, nodes);

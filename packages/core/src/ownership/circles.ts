@@ -5,7 +5,7 @@ import type { EntityRecords } from '../records';
 type HoldersOf = (entityId: string) => Iterable<string>;
 
 /** A path that starts and ends with one entity, each held by the next; null if there is none. */
-export function findCircle(entityIds: Iterable<string>, holdersOf: HoldersOf): string[] | null {
+function findCircle(entityIds: Iterable<string>, holdersOf: HoldersOf): string[] | null {
   const cleared = new Set<string>();
   const path: string[] = [];
   function visit(entityId: string): string[] | null {
@@ -58,6 +58,13 @@ function refusal([first, ...others]: string[]): Violation[] {
  * ownership, and neither is a holding that ended before the opposite one began.
  */
 export function checkOwnership(entities: readonly EntityRecords[]): Violation[] {
+  const ownMember = entities.find(({ entity, members }) =>
+    members.some((member) => member.linkedEntityId === entity.id),
+  );
+  if (ownMember) {
+    const message = `${ownMember.entity.name} cannot be a member of itself`;
+    return [{ code: 'circular_ownership', field: 'linkedEntityId', message }];
+  }
   const byId = new Map(entities.map((records) => [records.entity.id, records]));
   for (const date of new Set(entities.flatMap(daysOfGains))) {
     const circle = findCircle(byId.keys(), (id) => holdingEntities(byId.get(id), date));

@@ -1,0 +1,1 @@
+export { FactFormScreen as default } from '@/features/entities';

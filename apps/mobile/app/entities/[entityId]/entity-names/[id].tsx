@@ -1,0 +1,1 @@
+export { OtherNameFormScreen as default } from '@/features/entities';

@@ -1,0 +1,1 @@
+export { QualificationFormScreen as default } from '@/features/entities';

@@ -1,0 +1,1 @@
+export { OwnersFormScreen as default } from '@/features/ownership';

@@ -1,0 +1,2 @@
+export { DeadlineCard } from './DeadlineCard';
+export { DeadlineRow } from './DeadlineRow';

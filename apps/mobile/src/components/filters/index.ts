@@ -1,0 +1,1 @@
+export { PickerChip } from './PickerChip';

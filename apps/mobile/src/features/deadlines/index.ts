@@ -1,0 +1,1 @@
+export { DeadlinesScreen } from './presentation/screens/DeadlinesScreen';

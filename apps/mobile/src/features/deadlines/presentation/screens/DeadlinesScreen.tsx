@@ -1,0 +1,69 @@
+import type { Deadline } from '@entitybook/core/deadlines';
+import {
+  EmptyState,
+  IconButton,
+  Inline,
+  NotAdvice,
+  open,
+  PageList,
+  RowGroup,
+  Screen,
+  Section,
+} from '@/components';
+import { DeadlineRow } from '@/components/deadline';
+import { PickerChip } from '@/components/filters';
+import { t } from '../../strings';
+import { useDeadlineList } from '../hooks/useDeadlineList';
+
+const renderItem = (item: string | Deadline) =>
+  typeof item === 'string' ? (
+    <Section quiet title={item} />
+  ) : (
+    <RowGroup>
+      <DeadlineRow deadline={item} />
+    </RowGroup>
+  );
+
+export function DeadlinesScreen() {
+  const { hasDates, summary, items, entityFilter, kindFilter, clearFilters } = useDeadlineList();
+  return (
+    <Screen
+      large
+      title={t('title')}
+      subtitle={summary}
+      actions={
+        hasDates && (
+          <IconButton icon="share-outline" label={t('calendar')} onPress={() => open('/export')} />
+        )
+      }
+    >
+      <PageList
+        items={items}
+        keyOf={(item) => (typeof item === 'string' ? item : item.id)}
+        shapeOf={(item) => typeof item}
+        renderItem={renderItem}
+        header={
+          hasDates && (
+            <Inline wrap style={{ rowGap: 0 }}>
+              <PickerChip label={t('filter.entity')} {...entityFilter} />
+              <PickerChip label={t('filter.kind')} {...kindFilter} />
+            </Inline>
+          )
+        }
+        empty={
+          hasDates ? (
+            <EmptyState
+              icon="funnel"
+              title={t('noMatches.title')}
+              help={t('noMatches.help')}
+              action={{ label: t('noMatches.clear'), onPress: clearFilters }}
+            />
+          ) : (
+            <EmptyState icon="calendar" title={t('empty.title')} help={t('empty.help')} />
+          )
+        }
+        footer={items.length > 0 && <NotAdvice />}
+      />
+    </Screen>
+  );
+}

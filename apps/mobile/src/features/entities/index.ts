@@ -1,0 +1,10 @@
+export { entityLink, fieldLink, tabLink } from './domain/links';
+export { lookOf, StatusChip, summaryOf } from './presentation/components/EntityLook';
+export { useEntityRemoval } from './presentation/hooks/useEntityRemoval';
+export { useLeaveWhenDeleted } from './presentation/hooks/useLeaveWhenDeleted';
+export { useLinkedField } from './presentation/hooks/useLinkedField';
+export { EditEntityScreen, NewEntityScreen } from './presentation/screens/EntityFormScreen';
+export { FactFormScreen } from './presentation/screens/FactFormScreen';
+export { OtherNameFormScreen } from './presentation/screens/OtherNameFormScreen';
+export { QualificationFormScreen } from './presentation/screens/QualificationFormScreen';
+export { t as entityText } from './strings';

@@ -1,0 +1,2 @@
+export { RecentHistory } from './presentation/components/RecentHistory';
+export { HistoryScreen } from './presentation/screens/HistoryScreen';

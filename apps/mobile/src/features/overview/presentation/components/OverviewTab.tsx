@@ -1,0 +1,72 @@
+import {
+  Card,
+  open,
+  Page,
+  Section,
+  Text,
+  type EntitySection,
+  type EntityTabProps,
+} from '@/components';
+import { entityLink, entityText, fieldLink } from '@/features/entities';
+import { RecentHistory } from '@/features/history';
+import { ownerAddOptions, OwnersSection } from '@/features/ownership';
+import { t } from '../../strings';
+import { FactsSection } from './FactsSection';
+import { MissingSection } from './MissingSection';
+import { NamesSection } from './NamesSection';
+import { NextDeadlines } from './NextDeadlines';
+import { RegistrationsSection } from './RegistrationsSection';
+import { Warnings } from './Warnings';
+
+function OverviewTab({ records, header }: EntityTabProps) {
+  const { id, notes } = records.entity;
+  return (
+    <Page>
+      {header}
+      <Warnings records={records} />
+      <FactsSection records={records} />
+      <NextDeadlines entityId={id} />
+      <OwnersSection records={records} />
+      <MissingSection records={records} />
+      <RegistrationsSection records={records} />
+      <NamesSection records={records} />
+      {notes && (
+        <Section
+          title={entityText('field.notes')}
+          action={{
+            label: t('facts.edit'),
+            online: true,
+            onPress: () => open(fieldLink(id, 'notes')),
+          }}
+        >
+          <Card>
+            <Text selectable>{notes}</Text>
+          </Card>
+        </Section>
+      )}
+      <RecentHistory records={records} />
+    </Page>
+  );
+}
+
+export const overviewSection: EntitySection = {
+  key: 'overview',
+  label: t('tab'),
+  Tab: OverviewTab,
+  addOptions: (records) => {
+    const to = (page: string) => ({
+      online: true,
+      onPress: () => open(entityLink(records.entity.id, page)),
+    });
+    return [
+      ...ownerAddOptions(records),
+      { label: t('add.fact'), help: t('add.factHelp'), icon: 'barcode', ...to('entity-facts/new') },
+      {
+        label: t('add.name'),
+        help: t('add.nameHelp'),
+        icon: 'pricetag',
+        ...to('entity-names/new'),
+      },
+    ];
+  },
+};

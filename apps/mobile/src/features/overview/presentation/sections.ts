@@ -1,0 +1,6 @@
+import type { EntitySection } from '@/components';
+import { peopleSection } from '@/features/people';
+import { overviewSection } from './components/OverviewTab';
+
+/** The sub-tabs of an entity, in order. */
+export const SECTIONS: [EntitySection, ...EntitySection[]] = [overviewSection, peopleSection];
