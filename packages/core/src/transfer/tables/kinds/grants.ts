@@ -1,5 +1,5 @@
 import { groupBy, LIMITS } from '../../../common';
-import { usesPercentages } from '../../../equity';
+import { electionApplies, usesPercentages, type Grant } from '../../../equity';
 import { recordTypes, type Fields } from '../../../records';
 import { agree, nameKey } from '../../names';
 import type { NewFields } from '../../plan';
@@ -93,7 +93,6 @@ function grantsImporter(setting: ImporterSetting): Importer {
         memberId: holder?.id ?? plan.newId(),
         shareClassId: shareClass?.id ?? plan.newId(),
         optionPoolId: poolOf(row),
-        needs83b: values.election83bFiled ? true : undefined,
       };
       const fields = understand('grants', row, given);
       if (unmatched.get(grantKey(fields))?.pop()) return 'exists';
@@ -108,7 +107,10 @@ function grantsImporter(setting: ImporterSetting): Importer {
       }
       const newClass = newClasses.get(fields.shareClassId);
       if (newClass) newClass.shares += fields.shares;
-      grants.push(given);
+      const needs83b = fields.election83bFiled !== null || electionApplies(fields as Grant);
+      if (needs83b && !fields.election83bFiled)
+        row.notes.push('Unvested stock, so it gets an 83(b) clock');
+      grants.push({ ...given, needs83b });
       return 'new';
     },
 
