@@ -67,12 +67,7 @@ export function classesOf(setting: Setting) {
           name: shortName(name, report),
           shareClassId: classFor(plan.stock_class_id ?? plan.stock_class_ids[0]),
           reserved: wholeShares(plan.initial_shares_reserved ?? plan.current_shares_reserved),
-          date:
-            approved &&
-            (byPlan.get(plan.id) ?? []).reduce(
-              (first, { date }) => earlierOf(first, date),
-              approved,
-            ),
+          date: approved,
         }),
       ];
     }),
