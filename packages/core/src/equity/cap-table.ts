@@ -1,6 +1,6 @@
-import { indexById, memoize, type Decimal, type IsoDate } from '../common';
+import { memoize, type Decimal, type IsoDate } from '../common';
 import type { EntityRecords } from '../records';
-import { partsOf, type Account, type Lot, type LotParts } from './book/account';
+import { holdingOf, type Holding } from './book/account';
 import { availableIn, unallocatedIn } from './book/book';
 import { bookOn } from './book/replay';
 import type { OptionPool, ShareClass } from './schemas';
@@ -9,11 +9,7 @@ export const SHARE_BASES = ['issued', 'outstanding', 'fullyDiluted'] as const;
 export type ShareBasis = (typeof SHARE_BASES)[number];
 export type ShareCounts = Record<ShareBasis, number>;
 
-/** What one person holds of one grant in one class. */
-export interface Holding extends LotParts {
-  account: Account;
-  lot: Lot;
-}
+export type { Holding };
 
 export interface HolderLine extends ShareCounts {
   memberId: string;
@@ -47,6 +43,8 @@ export interface CapTable {
   pools: PoolLine[];
 }
 
+const NO_HOLDINGS: Holding[] = [];
+
 /** From 0 to 100. */
 export const percentOf = (shares: number, total: number) => (total ? (shares * 100) / total : 0);
 
@@ -67,43 +65,34 @@ export const capTable = memoize((records: EntityRecords, asOf: IsoDate): CapTabl
     totals.unallocated += unallocated;
   }
 
-  const members = indexById(records.members);
-  const holders = new Map<string, HolderLine>();
+  const lines = new Map<string, HolderLine>();
+  for (const { id: memberId, name } of records.members) {
+    const holdings = NO_HOLDINGS;
+    lines.set(memberId, {
+      memberId,
+      name,
+      issued: 0,
+      outstanding: 0,
+      fullyDiluted: 0,
+      vested: 0,
+      holdings,
+    });
+  }
+  const holders: HolderLine[] = [];
   for (const account of book.accounts.values()) {
     for (const lot of account.lots) {
-      const { memberId, shares } = lot;
-      if (shares === 0) continue;
-      let holder = holders.get(memberId);
-      if (!holder) {
-        const name = members.get(memberId)?.name ?? '';
-        holder = {
-          memberId,
-          name,
-          issued: 0,
-          outstanding: 0,
-          fullyDiluted: 0,
-          vested: 0,
-          holdings: [],
-        };
-        holders.set(memberId, holder);
-      }
-      const { vestedStock, unvestedStock, vestedOptions, unvestedOptions } = partsOf(
-        account,
-        lot,
-        asOf,
-      );
-      const stock = vestedStock + unvestedStock;
-      const vested = vestedStock + vestedOptions;
-      holder.holdings.push({
-        account,
-        lot,
-        vestedStock,
-        unvestedStock,
-        vestedOptions,
-        unvestedOptions,
-      });
-      holder.issued += shares;
-      holder.fullyDiluted += shares;
+      if (lot.shares === 0) continue;
+      const holder = lines.get(lot.memberId)!;
+      const holding = holdingOf(account, lot, asOf);
+      const stock = holding.vestedStock + holding.unvestedStock;
+      const vested = holding.vestedStock + holding.vestedOptions;
+      if (holder.holdings === NO_HOLDINGS) {
+        // Most people have one holding, and pushing to an empty list reserves room for many.
+        holder.holdings = [holding];
+        holders.push(holder);
+      } else holder.holdings.push(holding);
+      holder.issued += lot.shares;
+      holder.fullyDiluted += lot.shares;
       holder.outstanding += stock;
       holder.vested += vested;
       classes.get(lot.shareClassId)!.outstanding += stock;
@@ -116,7 +105,7 @@ export const capTable = memoize((records: EntityRecords, asOf: IsoDate): CapTabl
     asOf,
     totals,
     classes: [...classes.values()],
-    holders: [...holders.values()].sort((a, b) => b.issued - a.issued),
+    holders: holders.sort((a, b) => b.issued - a.issued),
     pools: [...book.pools.values()].map((pool) => ({ ...pool, available: availableIn(pool) })),
   };
 });
@@ -152,3 +141,11 @@ export function delawareShareCounts(records: EntityRecords, date: IsoDate): Dela
   }));
   return { classes, issued: classes.reduce((sum, { issued }) => sum + issued, 0) };
 }
+
+const holdersById = memoize(
+  ({ holders }: CapTable) => new Map(holders.map((holder) => [holder.memberId, holder])),
+);
+
+/** Undefined for someone who holds nothing that day. */
+export const holderOn = (records: EntityRecords, memberId: string, date: IsoDate) =>
+  holdersById(capTable(records, date)).get(memberId);

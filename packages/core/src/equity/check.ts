@@ -1,6 +1,5 @@
 import type { Violation } from '../common';
 import type { EntityRecords } from '../records';
-import type { LedgerEntry } from './book/book';
 import { bookOn, END_OF_TIME } from './book/replay';
 
 const MOST_REPORTED = 10;
@@ -19,7 +18,3 @@ export function checkEquity(records: EntityRecords): Violation[] {
   const message = `An entity can have at most ${exceeded.most} ${exceeded.name}.`;
   return [{ code: 'limit_exceeded', message }];
 }
-
-/** What happened to the entity's equity up to the end of a day, oldest first. */
-export const ledger = (records: EntityRecords, until = END_OF_TIME): readonly LedgerEntry[] =>
-  bookOn(records, until).entries;

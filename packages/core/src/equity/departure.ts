@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { addMonths, earlierOf, roundToCents, sumOf, type Decimal, type IsoDate } from '../common';
 import type { EntityRecords } from '../records';
-import { partsOf, type Account } from './book/account';
+import { holdingOf, type Account } from './book/account';
 import { windowEndOf } from './book/grant-steps';
 import { bookOn } from './book/replay';
 import { afterWrites, type EntityWrite } from './preview';
@@ -54,12 +54,15 @@ function departureLines(records: EntityRecords, departureId: string, date: IsoDa
   return [...accounts.values()]
     .filter((account) => account.departure?.id === departureId)
     .map((account): DepartureLine => {
-      const { vestedOptions, unvestedStock } = partsOf(account, account.home, date);
+      const { vestedOptions, unvestedStock } = holdingOf(account, account.home, date);
       const ownLots = account.lots.filter((lot) => lot.memberId === account.home.memberId);
       const pricePerShare = adjustedPrice(account) ?? '0';
       return {
         account,
-        keepsStock: ownLots.reduce((sum, lot) => sum + partsOf(account, lot, date).vestedStock, 0),
+        keepsStock: ownLots.reduce(
+          (sum, lot) => sum + holdingOf(account, lot, date).vestedStock,
+          0,
+        ),
         keepsOptions: vestedOptions,
         forfeited: forfeitures.find((entry) => entry.grantId === account.grant.id)?.shares ?? 0,
         unvestedStock,

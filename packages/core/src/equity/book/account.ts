@@ -32,7 +32,9 @@ export interface Account {
 }
 
 /** A lot on a day, in four parts that add up to its shares. */
-export interface LotParts {
+export interface Holding {
+  account: Account;
+  lot: Lot;
   vestedStock: number;
   unvestedStock: number;
   vestedOptions: number;
@@ -85,13 +87,15 @@ export function tranchesOf(account: Account): (Tranche & { isAccelerated: boolea
 }
 
 /** Exercises take the earliest-vesting shares, so the options left are the last to vest. */
-export function partsOf(account: Account, lot: Lot, date: IsoDate): LotParts {
+export function holdingOf(account: Account, lot: Lot, date: IsoDate): Holding {
   const isHome = lot === account.home;
   const unvested = isHome ? unvestedOn(account, date) : 0;
   const options = account.kind === 'rsu' ? unvested : isHome ? account.options : 0;
   const unvestedOptions = Math.min(unvested, options);
   const unvestedStock = unvested - unvestedOptions;
   return {
+    account,
+    lot,
     vestedStock: lot.shares - options - unvestedStock,
     unvestedStock,
     vestedOptions: options - unvestedOptions,

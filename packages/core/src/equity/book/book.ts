@@ -57,6 +57,7 @@ export interface Book {
   pools: Map<string, PoolBalance>;
   /** By grant id, in order of grant date. */
   accounts: Map<string, Account>;
+  /** Every ledger line but the grants, which are many and which only `ledger` needs. */
   entries: LedgerEntry[];
   violations: Violation[];
 }

@@ -1,6 +1,6 @@
 import { formatNumber } from '../../common';
 import { isStockKind, type ShareEvent, type ShareEventKind } from '../schemas';
-import { findLot, partsOf, scaleVesting, type Account, type Lot, type LotParts } from './account';
+import { findLot, holdingOf, scaleVesting, type Account, type Lot, type Holding } from './account';
 import { memberName, refuse, type Book } from './book';
 import { accountFor, lotFields, takeBack } from './grant-steps';
 
@@ -21,8 +21,8 @@ const takesOptions = (account: Account, lot: Lot, kind: ShareEventKind) =>
   (kind === 'cancellation' && !isStockKind(account.kind) && lot === account.lots[0]);
 
 /** The shares of a lot that an event can act on, and how many of those are unvested. */
-export function reachOf(account: Account, lot: Lot, parts: LotParts, { kind, vestedOnly }: Action) {
-  const { vestedStock, unvestedStock, vestedOptions, unvestedOptions } = parts;
+export function reachOf(holding: Holding, { kind, vestedOnly }: Action) {
+  const { account, lot, vestedStock, unvestedStock, vestedOptions, unvestedOptions } = holding;
   if (kind === 'acceleration') {
     return { shares: unvestedStock + unvestedOptions, unvested: unvestedStock + unvestedOptions };
   }
@@ -77,7 +77,7 @@ export function applyShareEvent(book: Book, event: ShareEvent) {
   if (!account) return;
   const memberId = event.memberId ?? account.grant.memberId;
   const lot = findLot(account, memberId, event.shareClassId ?? account.grant.shareClassId);
-  const reach = lot && reachOf(account, lot, partsOf(account, lot, date), event);
+  const reach = lot && reachOf(holdingOf(account, lot, date), event);
   if (!lot || !reach || shares > reach.shares) {
     const held = reach?.shares ?? 0;
     const problem = `${memberName(book.records, memberId)} would be ${formatNumber(shares - held)} short: ${formatNumber(held)} can be ${VERBS[kind]} from this holding, not ${formatNumber(shares)}`;

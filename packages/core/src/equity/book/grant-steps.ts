@@ -1,6 +1,6 @@
 import { addDays, earlierOf, formatDate, formatNumber, type IsoDate } from '../../common';
 import { isOptionKind, kindOf, type Departure, type Exercise, type Grant } from '../schemas';
-import { openAccount, partsOf, type Account, type Lot } from './account';
+import { openAccount, holdingOf, type Account, type Lot } from './account';
 import { memberName, refuse, type Book, type LedgerEntry } from './book';
 
 const USUAL_EXERCISE_WINDOW_DAYS = 90;
@@ -26,17 +26,6 @@ export function issueGrant(book: Book, grant: Grant) {
       refuse(book, 'wrong_pool', date, problem);
     }
   }
-  book.entries.push({
-    kind: 'grant',
-    date,
-    source: { type: 'grants', id },
-    shares,
-    issuedChange: shares,
-    grantId: id,
-    memberId,
-    shareClassId,
-    pricePerShare: priceOf(grant),
-  });
 }
 
 export function accountFor(book: Book, grantId: string, date: IsoDate): Account | undefined {
@@ -57,7 +46,7 @@ export function exercisableOn(account: Account, date: IsoDate): number {
   if (!isOptionKind(account.kind) || date > (account.lastExerciseDay ?? date)) return 0;
   return account.grant.earlyExercise
     ? account.options
-    : partsOf(account, account.home, date).vestedOptions;
+    : holdingOf(account, account.home, date).vestedOptions;
 }
 
 function exerciseProblem(book: Book, account: Account, { date, shares }: Exercise) {
@@ -78,7 +67,7 @@ export function exerciseOptions(book: Book, exercise: Exercise) {
   if (shares > exercisableOn(account, date)) {
     return refuse(book, 'exceeds_exercisable', date, exerciseProblem(book, account, exercise));
   }
-  const { vestedOptions } = partsOf(account, account.home, date);
+  const { vestedOptions } = holdingOf(account, account.home, date);
   account.options -= shares;
   book.entries.push({
     kind: 'exercise',
@@ -122,7 +111,7 @@ export function recordDeparture(book: Book, departure: Departure, grants: readon
       const windowEnd = windowEndOf(departure);
       account.lastExerciseDay = earlierOf(account.lastExerciseDay ?? windowEnd, windowEnd);
     }
-    const shares = partsOf(account, account.home, date).unvestedOptions;
+    const shares = holdingOf(account, account.home, date).unvestedOptions;
     const forfeited = { kind: 'forfeiture', date, source, shares, unvested: shares } as const;
     if (shares > 0) takeBack(book, account, account.home, forfeited, false);
   }
@@ -137,7 +126,7 @@ export function lapseOptions(book: Book, grant: Grant, date: IsoDate) {
     date,
     source: { type: 'grants', id: grant.id },
     shares: account.options,
-    unvested: partsOf(account, account.home, date).unvestedOptions,
+    unvested: holdingOf(account, account.home, date).unvestedOptions,
   } as const;
   takeBack(book, account, account.home, lapsed, false);
 }

@@ -43,7 +43,9 @@ function stepsByDay(records: EntityRecords, until: IsoDate): Map<IsoDate, Step[]
   for (const change of records.poolChanges) {
     on(change.date, (book) => reservePool(book, { type: 'poolChanges', id: change.id }, change));
   }
-  for (const grant of records.grants) on(grant.grantDate, (book) => issueGrant(book, grant));
+  for (const [date, grants] of groupBy(records.grants, (grant) => grant.grantDate)) {
+    on(date, (book) => grants.forEach((grant) => issueGrant(book, grant)));
+  }
   for (const event of records.shareEvents) {
     if (event.kind === 'acceleration') on(event.date, (book) => applyShareEvent(book, event));
   }

@@ -3,7 +3,7 @@ import { compareDates, indexById, memoize, type IsoDate } from '../../common';
 import type { EntityRecords, Portfolio } from '../../records';
 import { memberName } from '../book/book';
 import { priceOf } from '../book/grant-steps';
-import { ledger } from '../check';
+import { bookOn, END_OF_TIME } from '../book/replay';
 import { isStockKind, kindOf, type Exercise, type Grant } from '../schemas';
 import { vestedOn, type VestingTerms } from '../vesting';
 import { electionDates, electionStatus, type ElectionDates, type ElectionStatus } from './clock';
@@ -25,8 +25,8 @@ export interface Election extends ElectionDates, ElectionStatus {
 const unvestedAtGrant = (terms: VestingTerms) => terms.shares - vestedOn(terms, terms.grantDate);
 
 /** Whether a grant transfers unvested shares, so that an election should be suggested. */
-export const electionApplies = (grant: Grant) =>
-  isStockKind(kindOf(grant)) && unvestedAtGrant(grant) > 0;
+export const electionApplies = (grant: VestingTerms & Pick<Grant, 'kind'>) =>
+  isStockKind(grant.kind ?? 'stock') && unvestedAtGrant(grant) > 0;
 
 const hasClock = (grant: Grant) =>
   grant.needs83b || (grant.election83bFiled !== null && isStockKind(kindOf(grant)));
@@ -61,7 +61,7 @@ export const electionsOf = memoize((records: EntityRecords, today: IsoDate): Ele
   for (const grant of records.grants) {
     if (hasClock(grant)) add(grant, grant, grant.grantDate, unvestedAtGrant(grant) || grant.shares);
   }
-  for (const { kind, source, date, unvested } of records.exercises.length ? ledger(records) : []) {
+  for (const { kind, source, date, unvested } of bookOn(records, END_OF_TIME).entries) {
     if (kind !== 'exercise' || !unvested) continue;
     const exercise = indexById(records.exercises).get(source.id)!;
     add(exercise, indexById(records.grants).get(exercise.grantId)!, date, unvested);

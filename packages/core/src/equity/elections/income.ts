@@ -11,7 +11,7 @@ import {
   type Working,
 } from '../../common';
 import type { EntityRecords } from '../../records';
-import { partsOf, tranchesOf } from '../book/account';
+import { holdingOf, tranchesOf } from '../book/account';
 import { bookOn } from '../book/replay';
 import { kindOf } from '../schemas';
 import { isValuationStale, sharePriceOn } from '../valuations';
@@ -96,7 +96,7 @@ export function electionIncome(records: EntityRecords, election: Election): Elec
 /** When the election's shares were due to vest, as things stood on the day of the transfer. */
 function coveredTranches(records: EntityRecords, { grant, transferDate, shares }: Election) {
   const account = bookOn(records, transferDate).accounts.get(grant.id)!;
-  let earlier = Math.max(0, partsOf(account, account.home, transferDate).unvestedStock - shares);
+  let earlier = Math.max(0, holdingOf(account, account.home, transferDate).unvestedStock - shares);
   let left = shares;
   const covered: Tranche[] = [];
   for (const tranche of tranchesOf(account)) {

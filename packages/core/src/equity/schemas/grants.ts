@@ -84,7 +84,13 @@ export const grants = defineRecord({
     { field: 'optionPoolId', to: 'optionPools', onDelete: 'restrict' },
     electionProof,
   ],
-  complete: (grant) => ({ ...grant, kind: kindOf(grant) }),
+  complete(grant) {
+    const kind = kindOf(grant);
+    // A request may name either price; each kind reads its own.
+    return isOptionKind(kind)
+      ? { ...grant, kind, exercisePrice: grant.exercisePrice ?? grant.pricePerShare }
+      : { ...grant, kind, pricePerShare: grant.pricePerShare ?? grant.exercisePrice };
+  },
   check(grant) {
     const inTranches = grant.tranches.reduce((sum, { shares }) => sum + shares, 0);
     return brokenRules('invalid_grant', [

@@ -1,0 +1,1 @@
+export { AuthorizedChangeFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { ElectionFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { ExerciseFormScreen as default } from '@/features/equity';

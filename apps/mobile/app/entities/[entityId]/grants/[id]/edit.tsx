@@ -1,0 +1,1 @@
+export { GrantFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { HolderScreen as default } from '@/features/equity';

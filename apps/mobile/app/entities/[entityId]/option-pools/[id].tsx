@@ -1,0 +1,1 @@
+export { PoolFormScreen as default } from '@/features/equity';

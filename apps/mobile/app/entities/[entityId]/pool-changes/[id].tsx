@@ -1,0 +1,1 @@
+export { PoolChangeFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { QuickSetupScreen as default } from '@/features/equity';

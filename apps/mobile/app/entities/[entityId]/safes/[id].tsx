@@ -1,0 +1,1 @@
+export { SafeFormScreen as default } from '@/features/equity';

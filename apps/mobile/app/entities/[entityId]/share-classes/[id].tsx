@@ -1,0 +1,1 @@
+export { ShareClassFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { ShareEventFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { SplitFormScreen as default } from '@/features/equity';

@@ -1,0 +1,1 @@
+export { ValuationFormScreen as default } from '@/features/equity';

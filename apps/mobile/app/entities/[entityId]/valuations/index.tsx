@@ -1,0 +1,1 @@
+export { ValuationsScreen as default } from '@/features/equity';
