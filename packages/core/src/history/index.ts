@@ -1,1 +1,2 @@
 export * from './describe';
+export { fieldLabel } from './labels';

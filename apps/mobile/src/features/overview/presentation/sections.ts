@@ -1,6 +1,11 @@
 import type { EntitySection } from '@/components';
+import { equitySection } from '@/features/equity';
 import { peopleSection } from '@/features/people';
 import { overviewSection } from './components/OverviewTab';
 
 /** The sub-tabs of an entity, in order. */
-export const SECTIONS: [EntitySection, ...EntitySection[]] = [overviewSection, peopleSection];
+export const SECTIONS: [EntitySection, ...EntitySection[]] = [
+  overviewSection,
+  peopleSection,
+  equitySection,
+];
