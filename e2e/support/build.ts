@@ -1,1 +1,1 @@
-export { build as default } from '../../tools/build/build.js';
+export { buildWeb as default } from '../../tools/build/build.js';

@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { newAccount, signInToApi } from '../../tools/harness/api';
 import { signInOnScreen } from '../../tools/harness/browser';
-import { PINNED_TODAY, startServer } from '../../tools/harness/server';
-import { shiftClock, shiftClockOption } from '../../tools/harness/shift-clock.js';
+import { startServer } from '../../tools/harness/server';
+import { shiftClock } from '../../tools/harness/shift-clock.js';
 import { createVaultKey } from '../../tools/harness/vault';
 
 export { enterPortfolio } from '../../tools/demo/portfolio';
@@ -17,11 +17,7 @@ export const test = base.extend({
 
   server: [
     async ({ serverSettings }, use) => {
-      const server = await startServer({
-        NODE_OPTIONS: shiftClockOption(`${PINNED_TODAY}T12:00:00Z`),
-        RATE_LIMITS: 'off',
-        ...serverSettings,
-      });
+      const server = await startServer(serverSettings);
       await use(server);
       await server.stop();
     },

@@ -8,7 +8,7 @@ export const SERVER_SCRIPT = path.join(DIST, 'server/entity-book.js');
 /** Keeps Expo's command line from reporting usage or asking for an account. */
 export const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
-const buildWeb = () =>
+export const buildWeb = () =>
   buildIfStale('web', ['apps/mobile'], (output) => {
     console.log('Building the web app.');
     runNode([binOf('expo'), 'export', '--platform', 'web', '--output-dir', output], {
@@ -18,7 +18,7 @@ const buildWeb = () =>
     });
   });
 
-export const buildServer = () =>
+const buildServer = () =>
   buildIfStale('server', ['apps/server/src'], async (output) => {
     const esbuild = await import('esbuild');
     const manifest = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'));

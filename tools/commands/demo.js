@@ -1,7 +1,7 @@
-import { build } from '../build/build.js';
+import { buildWeb } from '../build/build.js';
 import { installIfMissing } from '../build/dependencies.js';
 
 installIfMissing();
-await build();
+await buildWeb();
 const { tsImport } = await import('tsx/esm/api');
 await tsImport('../demo/run.ts', import.meta.url);

@@ -4,7 +4,7 @@ import { createVaultKey } from '../harness/vault';
 import { DEMO_ACCOUNT } from './account';
 import { enterPortfolio } from './portfolio';
 
-const server = await startServer({ PINNED_TODAY, PORT: process.env.PORT });
+const server = await startServer({ PORT: process.env.PORT }, { demoToday: PINNED_TODAY });
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
 
 try {

@@ -3,8 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
-import { SERVER_SCRIPT } from '../build/build.js';
+import { DIST, ROOT } from '../build/run.js';
 
 export const PINNED_TODAY = '2027-01-06';
 
@@ -20,19 +19,28 @@ export const environmentWith = (settings) => ({
   ...settings,
 });
 
+/** Node's arguments for running a TypeScript file of this project. */
+export const fromSource = (file, ...args) => ['--import', 'tsx', path.join(ROOT, file), ...args];
+
 /**
- * Starts the built server on loopback. Unless `settings` say otherwise it gets a free port, and a
- * data folder that `stop` removes.
+ * Starts the server and the web build on loopback, with no rate limits and its clock set to the
+ * pinned day. `overrides` are those of tools/harness/serve.ts.
  */
-export async function startServer(
-  settings = {},
-  { command = [process.execPath, SERVER_SCRIPT] } = {},
-) {
+export const startServer = (settings = {}, overrides = {}) =>
+  startProgram(
+    fromSource(
+      'tools/harness/serve.ts',
+      JSON.stringify({ rateLimits: false, startsAt: `${PINNED_TODAY}T12:00:00Z`, ...overrides }),
+    ),
+    { WEB_DIR: path.join(DIST, 'web'), ...settings },
+  );
+
+/** Unless `settings` say otherwise, the server gets a free port and a folder that `stop` removes. */
+export async function startProgram(nodeArguments, settings = {}) {
   const dataDir = settings.DATA_DIR ?? (await temporaryFolder('data'));
-  const port = settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
-  const child = spawn(command[0], command.slice(1), {
-    cwd: os.tmpdir(),
-    env: environmentWith({ ...settings, PORT: port, DATA_DIR: dataDir }),
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: ROOT,
+    env: environmentWith({ ...settings, PORT: settings.PORT ?? '0', DATA_DIR: dataDir }),
   });
   const closed = once(child, 'close');
 

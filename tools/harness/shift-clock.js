@@ -12,7 +12,3 @@ export function shiftClock(instant) {
     get: (target, name) => (name === 'now' ? now : target[name]),
   });
 }
-
-/** The value of `NODE_OPTIONS` that does the same in a child process. */
-export const shiftClockOption = (instant) =>
-  `--import=data:text/javascript,${encodeURIComponent(`(${shiftClock})("${instant}")`)}`;

@@ -1,3 +1,4 @@
+import type { FastifyCorsOptions } from '@fastify/cors';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 import { hasHttpsAddress, type TransportConfig } from './settings';
 
@@ -30,3 +31,10 @@ export const securityHeaders = (config: TransportConfig): FastifyHelmetOptions =
   },
   xFrameOptions: { action: 'deny' },
 });
+
+/** In development the web app comes from Expo's server, on another port of this machine. */
+export const DEVELOPMENT_CORS: FastifyCorsOptions = {
+  origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: ['etag', 'retry-after'],
+};
