@@ -133,7 +133,9 @@ export async function previewTable(job: TableImport): Promise<TablePreview> {
   if (wrong > 0 && problems.length === 0) {
     problems.push(wrong === 1 ? 'One row has an error.' : `${wrong} rows have errors.`);
   }
-  const others = sheets.filter((other) => other !== asSaved && other.rows.length > 0);
+  const others = sheets.filter(
+    (other) => other !== asSaved && findHeadings(other, fields).matches > 1,
+  );
   if (others.length > 0) {
     const names = others.map(({ name }) => `“${name}”`).join(', ');
     notices.push(`Only the sheet “${sheet.name}” was read. Import ${names} separately.`);

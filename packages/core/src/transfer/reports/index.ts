@@ -1,0 +1,8 @@
+export { capTableReport } from './cap-table';
+export { factSheetReport } from './fact-sheet';
+export { ledgerReport } from './ledger';
+export type { Report } from './report';
+export { csvTemplate, xlsxTemplate } from './templates';
+export { toCsv } from './to-csv';
+export { toPdfDocument } from './to-pdf';
+export { toXlsx } from './to-xlsx';
