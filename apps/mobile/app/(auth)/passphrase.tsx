@@ -1,0 +1,1 @@
+export { SetPassphraseScreen as default } from '@/features/vault';

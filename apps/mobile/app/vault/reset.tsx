@@ -1,0 +1,1 @@
+export { ResetVaultScreen as default } from '@/features/vault';
