@@ -7,8 +7,8 @@ import type { Finding } from './rules';
 import { homeOfEntry, latestOf, type Entry } from './workspace';
 import type { Write } from './write';
 
-async function checkLimits({ workspace, owner, ignoresPlan }: Write, changed: Entry[]) {
-  const isOnFreePlan = owner.plan === 'free' && !ignoresPlan;
+async function checkLimits({ workspace, owner, restoredHistory }: Write, changed: Entry[]) {
+  const isOnFreePlan = owner.plan === 'free' && !restoredHistory;
   const homeOfList = (entry: Entry) => latestOf(entry).entityId ?? null;
   for (const entries of groupBy(changed, (e) => `${e.type} ${homeOfList(e)}`).values()) {
     const added = entries.filter((entry) => !entry.before);

@@ -61,7 +61,7 @@ async function store(write: Write, entries: Entry[], history: HistoryEntry[]) {
 
 /** Completes, checks and stores what the write has staged. */
 export async function commit(write: Write): Promise<ChangeResult> {
-  await followUp(write);
+  if (!write.restoredHistory) await followUp(write);
   const touched = [...write.workspace.touched].filter((entry) => entry.before ?? entry.after);
   const changed = touched.filter(isChanged);
   await checkOutcome(write, changed);
@@ -72,7 +72,9 @@ export async function commit(write: Write): Promise<ChangeResult> {
   const goesWithItsEntity = (entry: Entry) =>
     entry.type !== 'entities' && homeOfEntry(entry) !== null && !isInLiveEntity(entry);
 
-  const history = changed.filter(isInLiveEntity).map((entry) => describeEdit(write, entry));
+  const history =
+    write.restoredHistory?.filter((entry) => liveEntityIds.has(entry.entityId)) ??
+    changed.filter(isInLiveEntity).map((entry) => describeEdit(write, entry));
   const stored = new Set([...changed.filter((entry) => !goesWithItsEntity(entry)), ...entities]);
   await store(write, [...stored], history);
 

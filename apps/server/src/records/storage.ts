@@ -67,18 +67,26 @@ export class RowStorage {
     return found.flat();
   }
 
-  /** The rows of each type as JSON texts, in the order of creation. */
+  /** The rows of each type as JSON texts, in the order of creation, read in one query. */
   async listJson<Name extends RecordName>(types: readonly Name[], home?: string | null) {
     const lists = new Map(types.map((type) => [type, [] as string[]]));
-    for (const [type, list] of lists) {
-      const rows = this.within(type, home).select(['shape', 'data']).orderBy('position');
-      for (const stored of await rows.execute()) list.push(jsonOf(type, stored));
+    const [first, ...others] = types.map((type) =>
+      this.within(type, home).select([sql.lit(type).as('type'), 'position', 'shape', 'data']),
+    );
+    const all = others.reduce((union, next) => union!.unionAll(next), first);
+    for (const stored of (await all?.orderBy('position').execute()) ?? []) {
+      lists.get(stored.type)!.push(jsonOf(stored.type, stored));
     }
     return lists;
   }
 
-  async list(type: RecordName, home?: string | null): Promise<AnyRow[]> {
-    return (await this.listJson([type], home)).get(type)!.map((json) => JSON.parse(json));
+  async lists(types: readonly RecordName[], home?: string | null) {
+    const lists = [...(await this.listJson(types, home))];
+    return new Map(lists.map(([type, rows]) => [type, rows.map((r): AnyRow => JSON.parse(r))]));
+  }
+
+  async list(type: RecordName, home?: string | null) {
+    return (await this.lists([type], home)).get(type)!;
   }
 
   page(type: RecordName, page: { entityId?: string; after: number; limit: number }) {

@@ -19,6 +19,7 @@ export const homeOfEntry = (entry: Entry) => homeOf(entry.type, latestOf(entry))
 export class Workspace {
   private readonly known = new Map<RecordName, Map<string, Entry>>();
   private readonly lists = new Map<string, Entry[]>();
+  private readonly added = new Map<RecordName, Entry[]>();
   /** What the write named or changed, in the order that it first did. */
   readonly touched = new Set<Entry>();
 
@@ -26,6 +27,10 @@ export class Workspace {
 
   private entriesOf(type: RecordName) {
     return this.known.get(type) ?? this.known.set(type, new Map()).get(type)!;
+  }
+
+  private addedOf(type: RecordName) {
+    return this.added.get(type) ?? this.added.set(type, []).get(type)!;
   }
 
   private remember(type: RecordName, id: string, row: AnyRow | null) {
@@ -51,21 +56,25 @@ export class Workspace {
   }
 
   set(entry: Entry, row: AnyRow | null) {
+    if (!entry.before && !this.touched.has(entry)) this.addedOf(entry.type).push(entry);
     entry.after = row;
     this.touched.add(entry);
   }
 
-  /** Live rows in the order of creation; `home` as for `RowStorage`. */
-  async list(type: RecordName, home?: string | null): Promise<Entry[]> {
-    const key = `${type} ${home}`;
-    if (!this.lists.has(key)) {
-      const rows = await this.storage.list(type, home);
+  /** The live rows of each type, in the order of creation; `home` as for `RowStorage`. */
+  async list(types: readonly RecordName[], home?: string | null): Promise<AnyRow[][]> {
+    const keyOf = (type: RecordName) => `${type} ${home}`;
+    const unread = types.filter((type) => !this.lists.has(keyOf(type)));
+    for (const [type, rows] of await this.storage.lists(unread, home)) {
       const entries = rows.map((row) => this.remember(type, row.id, row));
-      this.lists.set(key, entries);
+      this.lists.set(keyOf(type), entries);
     }
     const isHere = ({ after }: Entry) => home === undefined || (after?.entityId ?? null) === home;
-    const added = [...this.touched].filter((e) => e.type === type && !e.before && isHere(e));
-    return [...this.lists.get(key)!, ...added].filter((entry) => entry.after);
+    return types.map((type) =>
+      [...this.lists.get(keyOf(type))!, ...this.addedOf(type).filter(isHere)].flatMap(
+        (entry) => entry.after ?? [],
+      ),
+    );
   }
 
   /** The live rows that point at any of these ids through one link. */

@@ -6,9 +6,11 @@ import {
   homeOf,
   type EntityRecords,
   type Fields,
+  type HistoryEntry,
   type RecordName,
   type Row,
 } from '@entitybook/core/records';
+import type { BlobStore } from '../infrastructure/blobs';
 import type { Database, ProfileRow } from '../infrastructure/database';
 import { malformed, notFound, Problem, refuseViolations } from '../infrastructure/http';
 import { recordTables, targetsOf, typeOf, type AnyRow, type Values } from './layout';
@@ -16,11 +18,16 @@ import { missingTarget } from './references';
 import { rulesFor, type WriteRules } from './rules';
 import type { Entry, Workspace } from './workspace';
 
+type CommittedTask = (stores: { db: Database; blobs: BlobStore }) => Promise<void>;
+
 /** One transaction on one owner's records. Reads see its own edits; all are stored at its end. */
 export class Write {
-  /** For restoring an archive: a plan never blocks data that already exists. */
-  ignoresPlan = false;
-  readonly committed: (() => Promise<void>)[] = [];
+  /**
+   * Set to restore an archive. Its history is stored in place of this write's own, no follow-up
+   * runs, since the archive holds what they made, and the plan blocks nothing.
+   */
+  restoredHistory: HistoryEntry[] | null = null;
+  readonly committed: CommittedTask[] = [];
 
   constructor(
     /** The transaction. On SQLite, using `services.db` during a write would wait for ever. */
@@ -42,16 +49,16 @@ export class Write {
 
   /** The rows of one entity, the owner's own with null, or else all. */
   async list<Name extends RecordName>(type: Name, entityId?: string | null) {
-    const entries = await this.workspace.list(type, entityId);
-    return entries.map((entry) => entry.after) as Row<Name>[];
+    const [rows] = await this.workspace.list([type], entityId);
+    return rows as Row<Name>[];
   }
 
   async entityRecords(entityId: string): Promise<EntityRecords> {
     const entity = await this.find('entities', entityId);
     if (!entity) throw notFound('entity');
-    const records: Values = { entity };
-    for (const type of ENTITY_RECORD_NAMES) records[type] = await this.list(type, entityId);
-    return records as EntityRecords;
+    const lists = await this.workspace.list(ENTITY_RECORD_NAMES, entityId);
+    const byType = ENTITY_RECORD_NAMES.map((type, index) => [type, lists[index]]);
+    return { entity, ...Object.fromEntries(byType) };
   }
 
   /** `set` gives what no request may: the id, `serverFields`, or a restored `createdAt`. */
@@ -64,7 +71,7 @@ export class Write {
     const entry = await this.workspace.entry(type, id);
     // A repeated create: the first reply was lost. The user may have corrected the form since,
     // so its values count, unless the row has been edited in the meantime.
-    if (entry.before && entry.before.version > 1) this.workspace.set(entry, entry.before);
+    if (entry.after && entry.after.version > 1) this.workspace.set(entry, entry.after);
     else await this.save(entry, fields, set);
     return entry.after as Row<Name>;
   }
@@ -85,7 +92,7 @@ export class Write {
   }
 
   /** For what cannot be rolled back. A failure is logged, and the write stands. */
-  afterCommit(task: () => Promise<void>) {
+  afterCommit(task: CommittedTask) {
     this.committed.push(task);
   }
 

@@ -1,4 +1,5 @@
 import type { ChangeResult } from '@entitybook/core/records';
+import type { BlobStore } from '../infrastructure/blobs';
 import type { Database } from '../infrastructure/database';
 import { Problem } from '../infrastructure/http';
 import { commit } from './commit';
@@ -15,6 +16,7 @@ export type Writer = (
 
 interface Dependencies {
   db: Database;
+  blobs: BlobStore;
   now(): Date;
   features: readonly WriteRules[];
   reportFailure(error: unknown): void;
@@ -34,7 +36,7 @@ async function lockOwner(transaction: Database, ownerId: string) {
 }
 
 export const createWriter =
-  ({ db, now, features, reportFailure }: Dependencies): Writer =>
+  ({ db, blobs, now, features, reportFailure }: Dependencies): Writer =>
   async (ownerId, work) => {
     const { result, tasks } = await db.transaction().execute(async (transaction) => {
       const owner = await lockOwner(transaction, ownerId);
@@ -43,6 +45,6 @@ export const createWriter =
       await work(write);
       return { result: await commit(write), tasks: write.committed };
     });
-    for (const task of tasks) await task().catch(reportFailure);
+    for (const task of tasks) await task({ db, blobs }).catch(reportFailure);
     return result;
   };
