@@ -68,7 +68,7 @@ export class RowStorage {
   }
 
   /** The rows of each type as JSON texts, in the order of creation, read in one query. */
-  async listJson<Name extends RecordName>(types: readonly Name[], home?: string | null) {
+  async listJson(types: readonly RecordName[], home?: string | null) {
     const lists = new Map(types.map((type) => [type, [] as string[]]));
     const [first, ...others] = types.map((type) =>
       this.within(type, home).select([sql.lit(type).as('type'), 'position', 'shape', 'data']),
