@@ -6,7 +6,7 @@ import {
   FileSystemSessionType,
 } from 'expo-file-system/legacy';
 import { toUtf8 } from '../crypto';
-import { newTemporaryFolder } from '../files/temporary';
+import { newTemporaryFolder, remove } from '../files/temporary';
 import type { BlobRequest, Exchange } from './types';
 
 // A background session would wait for a connection without end, in place of failing.
@@ -54,6 +54,6 @@ export const exchange: Exchange = async (request) => {
   try {
     return await (request.body ? upload(request, file, request.body) : download(request, file));
   } finally {
-    if (folder.exists) folder.delete();
+    remove(folder);
   }
 };

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { safeFileName } from './file-name';
-import { newTemporaryFolder, temporaryRoot } from './temporary';
+import { newTemporaryFolder, remove, temporaryRoot } from './temporary';
 import type { DeviceFiles, TypedFile } from './types';
 
 // The copy stays until the next launch: on Android the other app reads it after the sheet closes.
@@ -14,12 +14,11 @@ async function share({ name, bytes, mimeType }: TypedFile) {
 export const device: DeviceFiles = {
   sizeOf: (picked) => new File(picked.uri).size,
   read: (picked) => new File(picked.uri).bytes(),
-  release: (picked) => new File(picked.uri).delete(),
+  release: (picked) => remove(new File(picked.uri)),
   save: share,
   view: share,
   clearTemporary() {
-    for (const folder of [temporaryRoot(), new Directory(Paths.cache, 'DocumentPicker')]) {
-      if (folder.exists) folder.delete();
-    }
+    remove(temporaryRoot());
+    remove(new Directory(Paths.cache, 'DocumentPicker'));
   },
 };

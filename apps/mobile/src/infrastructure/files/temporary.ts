@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, Paths, type File } from 'expo-file-system';
 import { newId } from '../crypto';
 
 export const temporaryRoot = () => new Directory(Paths.cache, 'temporary');
@@ -8,4 +8,9 @@ export function newTemporaryFolder(): Directory {
   const folder = new Directory(temporaryRoot(), newId());
   folder.create({ intermediates: true });
   return folder;
+}
+
+/** A sign-out may have cleared it already. */
+export function remove(entry: File | Directory) {
+  if (entry.exists) entry.delete();
 }

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
-import { newTemporaryFolder } from './temporary';
+import { newTemporaryFolder, remove } from './temporary';
 import { ZIP_TYPE, type Zips } from './types';
 
 // The zip module takes plain paths, and would not decode a URI's escapes.
@@ -22,7 +22,7 @@ export const zips: Zips = {
         await zip(pathOf(folder), pathOf(packed), BEST_SPEED);
         await shareAsync(packed.uri, { mimeType: ZIP_TYPE, dialogTitle: name });
       },
-      discard: () => folder.delete(),
+      discard: () => remove(folder),
     };
   },
   async open(picked) {
@@ -35,7 +35,7 @@ export const zips: Zips = {
           await unzip(pathOf(picked), pathOf(folder), { entries: [path] });
           return await new File(folder, path).bytes();
         } finally {
-          folder.delete();
+          remove(folder);
         }
       },
     };

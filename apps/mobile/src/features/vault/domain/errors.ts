@@ -1,3 +1,4 @@
+import { ApiError } from '@/infrastructure/api';
 import { DecryptionError } from '@/infrastructure/crypto';
 import { defineStrings } from '@/infrastructure/localization';
 
@@ -25,3 +26,9 @@ export const explainedAs =
   (error: unknown): never => {
     throw error instanceof DecryptionError ? new VaultError(reason) : error;
   };
+
+/** The stored bytes are changed or gone, so trying again will not help. */
+export const isDamage = (failure: unknown) =>
+  failure instanceof VaultError
+    ? failure.reason === 'damagedFile' || failure.reason === 'damagedText'
+    : failure instanceof ApiError && failure.code === 'blob_missing';

@@ -1,9 +1,7 @@
 import type { VaultDocument } from '@entitybook/core/vault';
 import { useState } from 'react';
 import {
-  Button,
   EmptyState,
-  Notice,
   open,
   PageList,
   SearchBar,
@@ -21,6 +19,7 @@ import { startAddingDocument } from '../hooks/useDocumentUpload';
 import { useDocumentViewer } from '../hooks/useDocumentViewer';
 import { useVaultStatus } from '../hooks/useVaultStatus';
 import { DocumentRow } from './DocumentRow';
+import { LockedNotice } from './LockedNotice';
 
 const LONGEST_UNSEARCHED_LIST = 8;
 
@@ -39,12 +38,6 @@ const editOption = ({ entityId, id }: VaultDocument): SheetOption => ({
   online: true,
   onPress: () => open(`/entities/${entityId}/documents/${id}`),
 });
-
-const LockedNotice = () => (
-  <Notice icon="lock-closed" message={t('list.locked')}>
-    <Button compact label={t('unlock.title')} onPress={() => open('/vault/unlock')} />
-  </Notice>
-);
 
 function DocumentsTab({ records: { entity, documents }, header }: EntityTabProps) {
   const locked = useVaultStatus() === 'locked';

@@ -1,0 +1,2 @@
+export { ArchiveScreen } from './presentation/screens/ArchiveScreen';
+export { DeleteAccountScreen } from './presentation/screens/DeleteAccountScreen';
