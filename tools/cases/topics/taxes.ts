@@ -83,7 +83,7 @@ export const topics = {
   }),
 
   underpayment_penalty(input) {
-    const yearEnd = input.yearEnd ?? taxes.taxPeriod(input.taxYear).end;
+    const yearEnd = input.yearEnd ?? taxes.calendarYear(input.taxYear).end;
     const { days, interest } = taxes.underpaymentInterest({ ...input, yearEnd });
     return { days, penalty: roundToCents(interest) };
   },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRecord, field, formatDate, formatMoney, type RowOf } from '../common';
+import { isUsState, parseJurisdiction } from '../entities/schemas';
 
 export const FEDERAL = 'federal';
 export const FILING_STATUS_CODES = ['single', 'mfj', 'mfs', 'hoh', 'qss'] as const;
@@ -12,8 +13,11 @@ const amountIfKnown = () => field.optional(field.decimal());
 const jurisdiction = () =>
   field
     .text()
-    .transform((typed) => (/^(federal|irs|us)$/i.test(typed) ? FEDERAL : typed.toUpperCase()))
-    .pipe(z.string().regex(/^(federal|[A-Z]{2})$/, 'Enter "federal" or a state code, such as CA'))
+    .transform((typed) =>
+      /^(federal|irs|usa?)$/i.test(typed) ? FEDERAL : parseJurisdiction(typed),
+    )
+    .refine((code) => code === FEDERAL || isUsState(code), 'Enter "federal" or a US state')
+    .pipe(z.string())
     .default(FEDERAL);
 
 /** A null entity is the owner, paying in person. */

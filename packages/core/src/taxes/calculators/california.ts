@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { daysBetween, maxOf, minOf, yearOf, type IsoDate } from '../../common';
 import { CALIFORNIA, stepAt } from '../law/states';
 import { atLeastZero, percentOf, type Amount } from './amounts';
-import { fifteenthOfMonth, taxPeriod } from './due-dates';
+import { fifteenthOfMonth, calendarYear } from './due-dates';
 import { installmentsReaching } from './installments';
 
 export function californiaCorporationTax(input: {
@@ -31,7 +31,7 @@ export function californiaLlcFirstYear(input: {
   yearEnd?: IsoDate;
   didBusiness?: boolean;
 }) {
-  const { formed, yearEnd = taxPeriod(yearOf(formed)).end, didBusiness } = input;
+  const { formed, yearEnd = calendarYear(yearOf(formed)).end, didBusiness } = input;
   const isTooShort = daysBetween(formed, yearEnd) < CALIFORNIA.shortYearDays && !didBusiness;
   return {
     isTooShort,

@@ -7,6 +7,7 @@ import {
   yearOf,
   type IsoDate,
 } from '../../common';
+import { fiscalYear } from '../../entities/calendar';
 import {
   CORPORATE_ESTIMATES,
   EXTENSION_MONTHS,
@@ -31,11 +32,8 @@ export interface TaxPeriod {
 
 const rolled = (nominal: IsoDate): DueDate => ({ nominal, date: rollToBusinessDay(nominal) });
 
-/** The twelve months that begin in `year` and end with the month `endMonth`. */
-export function taxPeriod(year: number, endMonth = 12): TaxPeriod {
-  const firstMonth = (endMonth % 12) + 1;
-  return { start: dayOfMonth(year, firstMonth, 1), end: dayOfMonth(year, firstMonth + 11, 31) };
-}
+export const calendarYear = (year: number): TaxPeriod =>
+  fiscalYear({ fiscalYearEndMonth: 12 }, year);
 
 /** The month of `start` is month 1. */
 export function fifteenthOfMonth(start: IsoDate, monthNumber: number): DueDate {
