@@ -2,3 +2,4 @@
 export * from './limits';
 export type { ImportPlan, Progress } from './plan';
 export { TABLE_KINDS, type TableKind } from './tables/kinds/kind';
+export * from './ocf/export/details';

@@ -1,5 +1,4 @@
 export { exportOcf } from './export/package';
-export { ocfDefaults, ocfDetailsSchema, unpricedGrants, type OcfDetails } from './export/details';
 export { planOcfImport, type OcfPreview } from './import/plan-import';
 export { readOcfFiles, readOcfZip, type OcfPackage } from './import/read-package';
 export type { ReportLine } from './import/report';

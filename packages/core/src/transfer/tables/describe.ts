@@ -16,10 +16,14 @@ const FORMATS: Partial<Record<Column['type'], (value: string) => string>> = {
   choice: (word) => (INITIALS.includes(word) ? word.toUpperCase() : word.replace('_', ' ')),
 };
 
-/** A row as it was understood, with nothing rounded. */
-export const describeValues = (kind: TableKind, values: Values) =>
-  KINDS[kind].columns.flatMap(({ key, heading, type }) => {
+/** A row as it was understood, with nothing rounded. The first value names it. */
+export function describeValues(kind: TableKind, values: Values) {
+  const facts = KINDS[kind].columns.flatMap(({ key, heading, type }) => {
     const value = values[key];
     if (value == null || value === '') return [];
     return { label: heading, text: (FORMATS[type] ?? String)(String(value)) };
   });
+  const [year, quarter, ...rest] = facts;
+  const isDated = kind === 'taxEstimates' && values.year && values.quarter;
+  return isDated ? [{ ...quarter!, text: `${quarter!.text} ${year!.text}` }, ...rest] : facts;
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { field } from '../../../common';
-import { jurisdictionField } from '../../../entities/schemas';
+import { jurisdictionField, jurisdictionName } from '../../../entities/schemas';
 import { priceOf } from '../../../equity';
 import type { EntityRecords } from '../../../records';
 
@@ -24,7 +24,7 @@ export type OcfDetails = z.output<ReturnType<typeof ocfDetailsSchema>>;
 /** What to start the form with. */
 export const ocfDefaults = ({ entity, shareClasses }: EntityRecords) => ({
   formationDate: entity.formationDate ?? '',
-  jurisdiction: entity.jurisdiction ?? '',
+  jurisdiction: jurisdictionName(entity.jurisdiction ?? ''),
   missingPrice: '',
   classes: shareClasses.map(({ kind }) => ({
     votesPerShare: '1',

@@ -103,10 +103,13 @@ function grantsImporter(setting: ImporterSetting): Importer {
         const rowId = fields.shareClassId;
         const id = `${entityId} ${classKey(className)}`;
         classes.set(classKey(className), { id: rowId, name: className });
-        newClasses.set(rowId, { id, rowId, name: className, shares: 0 });
+        newClasses.set(rowId, { id, rowId, name: className, shares: 0, authorized: 0 });
       }
       const newClass = newClasses.get(fields.shareClassId);
-      if (newClass) newClass.shares += fields.shares;
+      if (newClass) {
+        newClass.shares += fields.shares;
+        newClass.authorized = authorized[newClass.id] ?? Math.min(newClass.shares, LIMITS.shares);
+      }
       const needs83b = fields.election83bFiled !== null || electionApplies(fields as Grant);
       if (needs83b && !fields.election83bFiled)
         row.notes.push('Unvested stock, so it gets an 83(b) clock');
@@ -115,12 +118,12 @@ function grantsImporter(setting: ImporterSetting): Importer {
     },
 
     finish() {
-      for (const { id, rowId, name, shares } of newClasses.values()) {
+      for (const { rowId, name, authorized } of newClasses.values()) {
         plan.add('shareClasses', {
           id: rowId,
           entityId,
           name,
-          authorized: Math.min(authorized[id] ?? shares, LIMITS.shares),
+          authorized,
           kind: /preferred/i.test(name) ? 'preferred' : 'common',
         });
       }

@@ -69,6 +69,7 @@ export interface NewClass {
   name: string;
   /** The sum of its rows. */
   shares: number;
+  authorized: number;
 }
 
 /** Adds one entity's rows to a plan, or the owner's for a list of entities. */

@@ -1,0 +1,1 @@
+export { OcfExportScreen as default } from '@/features/transfer';
