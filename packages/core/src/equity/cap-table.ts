@@ -2,7 +2,7 @@ import { memoize, type Decimal, type IsoDate } from '../common';
 import type { EntityRecords } from '../records';
 import { holdingOf, type Holding } from './book/account';
 import { availableIn, unallocatedIn } from './book/book';
-import { bookOn } from './book/replay';
+import { replay } from './book/replay';
 import type { OptionPool, ShareClass } from './schemas';
 
 export const SHARE_BASES = ['issued', 'outstanding', 'fullyDiluted'] as const;
@@ -49,7 +49,7 @@ const NO_HOLDINGS: Holding[] = [];
 export const percentOf = (shares: number, total: number) => (total ? (shares * 100) / total : 0);
 
 export const capTable = memoize((records: EntityRecords, asOf: IsoDate): CapTable => {
-  const book = bookOn(records, asOf);
+  const book = replay(records, asOf);
   const totals = { issued: 0, outstanding: 0, fullyDiluted: 0, vested: 0, unallocated: 0 };
 
   const classes = new Map<string, ClassLine>();

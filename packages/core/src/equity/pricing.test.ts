@@ -35,6 +35,15 @@ test('options are valued net of their strike, and a profits interest above its h
   expect(valuesOn('2025-12-31')[0]).toBeUndefined();
 });
 
+test('a profits interest with no hurdle is worth only the growth since its grant', () => {
+  const co = company();
+  co.add('valuations', { date: '2025-01-01', pricePerShare: 4, method: 'Board' });
+  co.add('valuations', { date: '2026-01-01', pricePerShare: 5, method: 'Board' });
+  co.grant(co.person('A'), 10, '2025-06-01', { kind: 'profits_interest' });
+  const [{ holdings }] = capTable(co.records(), '2026-01-01').holders;
+  expect(valueOfHoldings(co.records(), holdings, '2026-01-01').toNumber()).toBe(10);
+});
+
 // Y Combinator's post-money SAFE user guide, appendix II, example 1.
 test('SAFEs convert at their caps, and leave the estimate once they are shares', () => {
   const co = company({ authorized: 20_000_000 });

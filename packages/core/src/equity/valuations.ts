@@ -56,13 +56,20 @@ export function adjustedPrice({ grant, ratios }: Account): Decimal | null {
   return price === null ? null : scalePrice(price, ratios);
 }
 
+/** A profits interest that names no hurdle shares only in growth since its grant. */
+function hurdleOf(records: EntityRecords, { grant, kind, ratios }: Account): Decimal | null {
+  if (kind !== 'profits_interest') return null;
+  const hurdle =
+    grant.hurdlePrice ?? sharePriceOn(records, grant.shareClassId, grant.grantDate)?.pricePerShare;
+  return hurdle === undefined ? null : scalePrice(hurdle, ratios);
+}
+
 function holdingValue(records: EntityRecords, holding: Holding, date: IsoDate): Big | null {
   const { account, lot } = holding;
   const price = sharePriceOn(records, lot.shareClassId, date)?.pricePerShare;
   if (price === undefined) return null;
   const above = (floor: Decimal | null) => maxOf(new Big(price).minus(floor ?? 0), 0);
-  const { hurdlePrice } = account.grant;
-  const stock = above(hurdlePrice && scalePrice(hurdlePrice, account.ratios));
+  const stock = above(hurdleOf(records, account));
   const option = above(account.kind === 'rsu' ? null : adjustedPrice(account));
   return stock
     .times(holding.vestedStock + holding.unvestedStock)

@@ -10,9 +10,7 @@ export const windowEndOf = (departure: Pick<Departure, 'date' | 'exerciseUntil'>
 
 /** What the holder pays for one share, as written on the grant. */
 export const priceOf = (grant: Grant) =>
-  isOptionKind(kindOf(grant))
-    ? (grant.exercisePrice ?? grant.pricePerShare)
-    : (grant.pricePerShare ?? grant.exercisePrice);
+  isOptionKind(kindOf(grant)) ? grant.exercisePrice : grant.pricePerShare;
 
 export function issueGrant(book: Book, grant: Grant) {
   const { id, grantDate: date, shares, memberId, shareClassId, optionPoolId } = grant;

@@ -97,6 +97,9 @@ export const electionStrings = {
   statement: {
     title: 'Election statement',
     help: 'A filled statement, a cover letter and the mailing steps, made on this device. The taxpayer number is left blank for the pen, and is never stored.',
+    value: 'Fair market value',
+    blank: 'Left blank',
+    paid: 'Amount paid',
     address: 'Their address',
     addressHelp: 'Leave it empty to write it by hand.',
     restrictions: 'Restrictions',

@@ -78,7 +78,7 @@ export const formStrings = {
     transferHelp: 'The day the %{shares} were issued or bought, not the day of board approval.',
     strike: 'Exercise price',
     hurdle: 'Hurdle per unit',
-    hurdleHelp: 'It shares only in value above this.',
+    hurdleHelp: 'It shares only in value above this. If empty, the valuation on the grant date.',
     pool: 'From the pool',
     outsidePool: 'Outside the pool',
     early: 'May exercise early',

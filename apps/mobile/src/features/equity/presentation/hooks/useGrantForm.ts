@@ -1,10 +1,12 @@
-import { addDays, addMonths, field } from '@entitybook/core/common';
+import { addDays, addMonths, field, type IsoDate } from '@entitybook/core/common';
 import {
   electionApplies,
   hasUnits,
   isOptionKind,
   isStockKind,
+  kindOf,
   sharePriceOn,
+  type Grant,
   type GrantKind,
 } from '@entitybook/core/equity';
 import { recordTypes, type Fields } from '@entitybook/core/records';
@@ -20,6 +22,8 @@ import { useSuggestion } from './useSuggestion';
 const OPTION_TERM_MONTHS = 120;
 const realDate = field.date();
 
+const usualExpiry = (grantDate: IsoDate) => addDays(addMonths(grantDate, OPTION_TERM_MONTHS), -1);
+
 // Any count will do to tell whether something is unvested, so the clock shows before one is typed.
 const vestingSchema = recordTypes.grants.fieldsSchema
   .pick({
@@ -33,13 +37,15 @@ const vestingSchema = recordTypes.grants.fieldsSchema
   .transform((terms) => ({ ...terms, shares: 1_000_000, tranches: [] }));
 
 /** Empties what the chosen kind has no use for, such as a strike typed before a switch to stock. */
-function forItsKind(grant: Fields<'grants'>, kind: GrantKind): Fields<'grants'> {
+function forItsKind(grant: Fields<'grants'>, stored: Grant | undefined): Fields<'grants'> {
+  const kind = kindOf(grant);
+  const dropsClock = !grant.needs83b && (stored?.needs83b ?? true);
   return {
     ...grant,
     ...(!isOptionKind(kind) && { exercisePrice: null, expirationDate: null, earlyExercise: false }),
     ...(kind !== 'profits_interest' && { hurdlePrice: null }),
     ...(!isStockKind(kind) && { pricePerShare: null }),
-    ...(!grant.needs83b && { election83bFiled: null, election83bOutcome: null }),
+    ...(dropsClock && { election83bFiled: null, election83bOutcome: null }),
   };
 }
 
@@ -57,33 +63,38 @@ export function useGrantForm({ records, row }: RecordScreenProps<'grants'>) {
   const editor = useEquityEditor('grants', { records, row }, defaults);
   const { form } = editor;
 
-  const [kind, shareClassId, typedDate, tranches, typedPerson, typedClass] = useWatch({
+  const [kind, shareClassId, typedDate, filed, tranches, typedPerson, typedClass] = useWatch({
     control: form.control,
-    name: ['kind', 'shareClassId', 'grantDate', 'tranches', 'newPerson', 'newClass'],
-  }) as [GrantKind, string, unknown, unknown[], object?, object?];
+    name: [
+      'kind',
+      'shareClassId',
+      'grantDate',
+      'election83bFiled',
+      'tranches',
+      'newPerson',
+      'newClass',
+    ],
+  }) as [GrantKind, string, unknown, unknown, unknown[], object?, object?];
   const grantDate = realDate.safeParse(typedDate).data;
   const terms = useParsedValues(form, vestingSchema);
   const suggestsElection =
     isStockKind(kind) &&
     (tranches.length > 0 || (terms !== undefined && electionApplies({ ...terms, kind })));
 
-  const isOption = isOptionKind(kind) && grantDate !== undefined;
   const pools = records.optionPools.filter((pool) => pool.shareClassId === shareClassId);
   const isFromPool = kind === 'iso' || kind === 'nso' || kind === 'rsu';
-  useSuggestion(form, 'needs83b', suggestsElection);
+  const forOptions = (suggest: (date: IsoDate) => string | null) =>
+    isOptionKind(kind) ? grantDate && suggest(grantDate) : null;
+  const valueOn = (date: IsoDate) =>
+    sharePriceOn(records, shareClassId, date)?.pricePerShare ?? null;
+  useSuggestion(
+    form,
+    'needs83b',
+    terms && (suggestsElection || (isStockKind(kind) && Boolean(filed))),
+  );
   useSuggestion(form, 'optionPoolId', isFromPool ? (pools[0]?.id ?? null) : null);
-  useSuggestion(
-    form,
-    'expirationDate',
-    isOption ? addDays(addMonths(grantDate, OPTION_TERM_MONTHS), -1) : null,
-  );
-  useSuggestion(
-    form,
-    'exercisePrice',
-    isOption && !row
-      ? (sharePriceOn(records, shareClassId, grantDate)?.pricePerShare ?? null)
-      : null,
-  );
+  useSuggestion(form, 'expirationDate', forOptions(usualExpiry));
+  useSuggestion(form, 'exercisePrice', row ? undefined : forOptions(valueOn));
 
   /** Carries the price over to the field that the new kind shows. */
   function switchKind(next: GrantKind) {
@@ -103,7 +114,7 @@ export function useGrantForm({ records, row }: RecordScreenProps<'grants'>) {
   /** What saving would write; undefined while the form is incomplete. */
   const draft =
     typed && person && shareClass
-      ? [...person, ...shareClass, editor.writeOf(forItsKind(typed, kind))]
+      ? [...person, ...shareClass, editor.writeOf(forItsKind(typed, row))]
       : undefined;
 
   async function save(grant: Fields<'grants'>) {
@@ -111,7 +122,7 @@ export function useGrantForm({ records, row }: RecordScreenProps<'grants'>) {
       ...newPerson.writesToSave(form, grant.memberId),
       ...newClass.writesToSave(form, grant.shareClassId),
     ];
-    await editor.saveWith(forItsKind(grant, kind), before);
+    await editor.saveWith(forItsKind(grant, row), before);
   }
 
   return {

@@ -10,6 +10,7 @@ import {
   TextField,
   useRecordEditor,
 } from '@/components';
+import { DocumentField } from '@/features/vault';
 import { linkIn } from '../../domain/links';
 import { stringsFor } from '../../strings';
 import { electionScreen, type ElectionScreenProps } from '../components/election/electionScreen';
@@ -43,6 +44,11 @@ function ElectionForm({ records, election }: ElectionScreenProps) {
       <TextField name="election83bTracking" kind="code" label={t('filing.tracking')} />
       <DateField name="election83bPrepared" label={t('filing.prepared')} />
       <DateField name="election83bCopyGiven" label={t('filing.copyGiven')} />
+      <DocumentField
+        name="election83bDocumentId"
+        label={t('filing.proof')}
+        entityId={records.entity.id}
+      />
       <MoreFields label={t('filing.overrides')} startOpen={hasOverrides}>
         <NumberField
           name="fairMarketValue"

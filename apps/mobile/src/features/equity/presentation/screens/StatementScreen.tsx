@@ -1,5 +1,6 @@
-import { field, indexById } from '@entitybook/core/common';
+import { field, formatMoney, indexById } from '@entitybook/core/common';
 import {
+  electionIncome,
   electionStatement,
   isRunning,
   usualRestrictions,
@@ -7,7 +8,16 @@ import {
 } from '@entitybook/core/equity';
 import { useState } from 'react';
 import { z } from 'zod';
-import { FormScreen, NotAdvice, Notice, TextField, useZodForm } from '@/components';
+import {
+  Fact,
+  FormScreen,
+  NotAdvice,
+  Notice,
+  open,
+  RowGroup,
+  TextField,
+  useZodForm,
+} from '@/components';
 import { safeFileName, saveFile } from '@/infrastructure/files';
 import { makePdf } from '@/infrastructure/pdf';
 import { useIsReadOnly, useToday } from '@/infrastructure/store';
@@ -26,6 +36,7 @@ function StatementForm({ records, election }: ElectionScreenProps) {
   const isReadOnly = useIsReadOnly();
   const [missing, setMissing] = useState('');
   const { holderName: name, grant, row } = election;
+  const amounts = electionIncome(records, election);
   const form = useZodForm(detailsSchema, {
     address: indexById(records.members).get(grant.memberId)?.address,
     restrictions: usualRestrictions(records, election),
@@ -61,6 +72,16 @@ function StatementForm({ records, election }: ElectionScreenProps) {
       {missing !== '' && (
         <Notice tone="danger" message={t('statement.missing', { characters: missing })} />
       )}
+      <RowGroup>
+        <Fact
+          label={t('statement.value')}
+          value={amounts ? formatMoney(amounts.totalValue) : t('statement.blank')}
+          detail={amounts?.fmvSource}
+          onPress={() => open(linkIn(records, `elections/${election.id}/edit?overrides=1`))}
+        />
+        {amounts && <Fact label={t('statement.paid')} value={formatMoney(amounts.totalPaid)} />}
+        {amounts && <Fact label={t('income.title')} value={formatMoney(amounts.income)} />}
+      </RowGroup>
       <TextField
         name="address"
         lines={2}

@@ -16,6 +16,7 @@ import {
   WithEntity,
   type RecordScreenProps,
 } from '@/components';
+import { DocumentField } from '@/features/vault';
 import { useToday } from '@/infrastructure/store';
 import { namedChoices } from '../../domain/choices';
 import { equityTabOf } from '../../domain/links';
@@ -46,6 +47,11 @@ function ValuationForm(props: RecordScreenProps<'valuations'>) {
           choices={namedChoices(records.shareClasses)}
         />
       )}
+      <DocumentField
+        name="documentId"
+        label={t('valuationForm.report')}
+        entityId={records.entity.id}
+      />
     </RecordFormScreen>
   );
 }
