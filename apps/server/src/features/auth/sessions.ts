@@ -32,13 +32,19 @@ const signedOut = () => new Problem(401, 'unauthorized', 'Sign in again to conti
 // A refresh token names its session, so that one replaced long ago is still recognised.
 const sessionIdIn = (refreshToken: string) => /^[\da-f-]{36}(?=\.)/.exec(refreshToken)?.[0] ?? '';
 
-async function issueTokens(db: Database, sessionId: string, now: Date): Promise<TokenPair> {
+async function issueTokens(
+  db: Database,
+  sessionId: string,
+  now: Date,
+  parentHash = '',
+): Promise<TokenPair> {
   const tokens = { accessToken: newSecret(), refreshToken: `${sessionId}.${newSecret()}` };
   await db
     .insertInto('tokens')
     .values({
       access_hash: digestOf(tokens.accessToken),
       refresh_hash: digestOf(tokens.refreshToken),
+      parent_hash: parentHash,
       session_id: sessionId,
       issued_at: now.toISOString(),
     })
@@ -86,7 +92,7 @@ export function requireFreshSignIn(session: Session) {
 }
 
 /**
- * A refresh token works until one issued after it is used, so a lost reply signs nobody out.
+ * A refresh token works until one that it was exchanged for is used, so a lost reply signs nobody out.
  * Using it later than that means two parties hold the session, which ends it.
  */
 export async function rotateTokens({ db, now }: Dependencies, refreshToken: string) {
@@ -114,9 +120,9 @@ export async function rotateTokens({ db, now }: Dependencies, refreshToken: stri
       .deleteFrom('tokens')
       .where('session_id', '=', sessionId)
       .where('refresh_hash', '!=', refreshHash)
-      .where('issued_at', '<=', presented.issued_at)
+      .where('parent_hash', '!=', refreshHash)
       .execute();
-    return issueTokens(transaction, sessionId, now());
+    return issueTokens(transaction, sessionId, now(), refreshHash);
   });
   if (tokens) return tokens;
   await endSession(db, refreshToken);

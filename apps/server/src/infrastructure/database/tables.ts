@@ -32,6 +32,8 @@ interface Sessions {
 interface Tokens {
   access_hash: string;
   refresh_hash: string;
+  /** Of the refresh token that was exchanged for these; empty at sign-in. */
+  parent_hash: string;
   session_id: string;
   issued_at: string;
 }

@@ -37,6 +37,7 @@ async function createAccountTables({ schema }: Kysely<unknown>) {
     .createTable('tokens')
     .addColumn('access_hash', 'text', key)
     .addColumn('refresh_hash', 'text', unique)
+    .addColumn('parent_hash', 'text', required)
     .addColumn('session_id', 'text', partOf('sessions.id'))
     .addColumn('issued_at', 'text', required)
     .execute();
