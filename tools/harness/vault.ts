@@ -32,10 +32,11 @@ export function wrapVaultKey(vaultKey, passphrase) {
   };
 }
 
+/** Also leaves the key on `api`, as a device would keep it. */
 export async function createVaultKey(api, passphrase) {
   const vaultKey = randomBytes(32);
   await api.put('/profile/vault-key', wrapVaultKey(vaultKey, passphrase));
-  return vaultKey;
+  return (api.vaultKey = vaultKey);
 }
 
 /** Opens a wrapped key or a sealed text. */

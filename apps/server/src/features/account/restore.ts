@@ -39,5 +39,5 @@ export async function restoreArchive(
       workspace.set(entry, { ...row, ...(await ownFields(write, type, row)) });
     }
   }
-  write.ignoresPlan = true;
+  write.restoredHistory = history;
 }

@@ -2,7 +2,7 @@ import { refuseViolations } from '../../infrastructure/http';
 import type { Feature } from '../feature';
 import { documentRoutes } from './document-routes';
 import { keyRoutes } from './key-routes';
-import { retireBlob, sweepUploads } from './uploads';
+import { deleteRetiredBlobs, retireBlob, sweepUploads } from './uploads';
 
 export { requireCurrentKey } from './key-routes';
 export { claimUpload, deleteRetiredBlobs, retireUploadsOf } from './uploads';
@@ -24,6 +24,7 @@ export const vault: Feature = {
       async followUp({ before, after }, write) {
         if (after || !before) return;
         await retireBlob(write.db, write.owner.id, before.storagePath);
+        write.afterCommit((stores) => deleteRetiredBlobs(stores, write.owner.id));
       },
     },
   },

@@ -32,7 +32,10 @@ async function noteBlob(db: Database, ownerId: string, path: string, at: string)
 }
 
 /** Deletes retired blobs: one owner's, or everyone's. */
-export async function deleteRetiredBlobs({ db, blobs }: Dependencies, ownerId?: string) {
+export async function deleteRetiredBlobs(
+  { db, blobs }: Pick<Services, 'db' | 'blobs'>,
+  ownerId?: string,
+) {
   const retired = await db
     .selectFrom('uploads')
     .select(['owner_id', 'id', 'storage_path'])
