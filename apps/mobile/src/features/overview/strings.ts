@@ -43,7 +43,7 @@ export const t = defineStrings('overview', {
     add: 'Add a fact',
   },
   deadlines: { title: 'Next deadlines', all: 'All %{count}' },
-  taxes: { title: 'Taxes in %{year}' },
+  taxes: { title: 'Tax position', none: 'No estimate or plan yet.' },
   registrations: {
     title: 'Registrations',
     add: 'Add a state',

@@ -1,6 +1,7 @@
 import type { EntitySection } from '@/components';
 import { equitySection } from '@/features/equity';
 import { peopleSection } from '@/features/people';
+import { documentsSection } from '@/features/vault';
 import { overviewSection } from './components/OverviewTab';
 
 /** The sub-tabs of an entity, in order. */

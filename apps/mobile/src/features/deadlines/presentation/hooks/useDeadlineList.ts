@@ -11,7 +11,8 @@ import {
 import { byName } from '@entitybook/core/entities';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { choicesOf } from '@/components';
+import { choicesOf, useTask } from '@/components';
+import { useCalendarExport } from '@/features/transfer';
 import { usePortfolio, useToday } from '@/infrastructure/store';
 import { t } from '../../strings';
 
@@ -27,6 +28,8 @@ export function useDeadlineList() {
   const setWhose = (entityId: string | null) =>
     router.setParams({ entityId: entityId ?? undefined });
   const [kind, setKind] = useState<DeadlineKind | null>(null);
+  const calendar = useCalendarExport();
+  const exporting = useTask();
 
   const feed = deadlineFeed(portfolio, today);
   const shown = feed.filter(
@@ -59,6 +62,8 @@ export function useDeadlineList() {
       onChange: setKind,
       choices: choicesOf(DEADLINE_KINDS, (each) => t(`kind.${each}`)),
     },
+    exportCalendar: () => void exporting.run(calendar.save),
+    exportError: exporting.error,
     clearFilters: () => {
       setWhose(null);
       setKind(null);

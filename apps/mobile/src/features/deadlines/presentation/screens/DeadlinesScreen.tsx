@@ -4,7 +4,7 @@ import {
   IconButton,
   Inline,
   NotAdvice,
-  open,
+  Notice,
   PageList,
   RowGroup,
   Screen,
@@ -25,7 +25,16 @@ const renderItem = (item: string | Deadline) =>
   );
 
 export function DeadlinesScreen() {
-  const { hasDates, summary, items, entityFilter, kindFilter, clearFilters } = useDeadlineList();
+  const {
+    hasDates,
+    summary,
+    items,
+    entityFilter,
+    kindFilter,
+    clearFilters,
+    exportCalendar,
+    exportError,
+  } = useDeadlineList();
   return (
     <Screen
       large
@@ -33,7 +42,7 @@ export function DeadlinesScreen() {
       subtitle={summary}
       actions={
         hasDates && (
-          <IconButton icon="share-outline" label={t('calendar')} onPress={() => open('/export')} />
+          <IconButton icon="share-outline" label={t('calendar')} onPress={exportCalendar} />
         )
       }
     >
@@ -44,10 +53,13 @@ export function DeadlinesScreen() {
         renderItem={renderItem}
         header={
           hasDates && (
-            <Inline wrap style={{ rowGap: 0 }}>
-              <PickerChip label={t('filter.entity')} {...entityFilter} />
-              <PickerChip label={t('filter.kind')} {...kindFilter} />
-            </Inline>
+            <>
+              {exportError && <Notice tone="danger" message={exportError} />}
+              <Inline wrap style={{ rowGap: 0 }}>
+                <PickerChip label={t('filter.entity')} {...entityFilter} />
+                <PickerChip label={t('filter.kind')} {...kindFilter} />
+              </Inline>
+            </>
           )
         }
         empty={

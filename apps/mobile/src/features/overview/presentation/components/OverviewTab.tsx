@@ -16,6 +16,7 @@ import { MissingSection } from './MissingSection';
 import { NamesSection } from './NamesSection';
 import { NextDeadlines } from './NextDeadlines';
 import { RegistrationsSection } from './RegistrationsSection';
+import { TaxPosition } from './TaxPosition';
 import { Warnings } from './Warnings';
 
 function OverviewTab({ records, header }: EntityTabProps) {
@@ -27,6 +28,7 @@ function OverviewTab({ records, header }: EntityTabProps) {
       <FactsSection records={records} />
       <NextDeadlines entityId={id} />
       <OwnersSection records={records} />
+      <TaxPosition records={records} />
       <MissingSection records={records} />
       <RegistrationsSection records={records} />
       <NamesSection records={records} />
