@@ -19,11 +19,10 @@ try {
   });
 
   // The rows go to standard output, one JSON object a line; remarks go to standard error.
-  for (const { line, values, notes, errors } of rows) {
+  for (const { line, values, notes } of rows) {
     const filled = Object.entries(values).filter(([, value]) => value != null);
     console.log(JSON.stringify(Object.fromEntries(filled.sort(([a], [b]) => (a < b ? -1 : 1)))));
     for (const note of notes) console.error(`Line ${line}: ${note}`);
-    for (const error of errors) console.error(`Error on line ${line}: ${error}`);
   }
   for (const { line, reason, text } of skipped)
     console.error(`Skipped line ${line} (${reason}): ${text}`);
@@ -35,6 +34,9 @@ try {
     console.error(`${text} ${answer ? `Read as ${answer}.` : `Add ${replies}.`}`);
   }
   for (const remark of [...notices, ...plan.problems]) console.error(remark);
+  for (const { line, errors } of rows) {
+    for (const error of errors) console.error(`Error on line ${line}: ${error}`);
+  }
   process.exitCode = plan.problems.length > 0 ? 1 : 0;
 } catch (error) {
   const isFileError = error instanceof Error && 'syscall' in error;

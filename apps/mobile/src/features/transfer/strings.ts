@@ -115,8 +115,8 @@ export const t = defineStrings('transfer', {
   noEquity: 'Once this entity has owners or grants, its cap table can be exported here.',
   packageHelp: 'The whole history, for a lawyer or another cap table tool.',
   taxYear: 'Tax year summary',
-  taxYearHelp: 'Estimates, instalments and payments, for your accountant.',
-  noTaxes: 'Once there is an estimate or a tax plan, its year can be exported here.',
+  taxYearHelp: 'Estimates, installments and payments, for your accountant.',
+  personal: 'Personal',
   calendar: 'Deadlines',
   calendarHelp: {
     zero: 'There are no open dates.',

@@ -10,6 +10,8 @@ const OPENINGS = {
   vestedOnly: 'Takes vested shares only',
   keptInTreasury: 'Kept in treasury',
   restOutstanding: 'The rest of the warrant stays outstanding',
+  fromPlan: 'Granted from the plan ',
+  earlyExercise: 'May be exercised before it vests',
   departure: 'Left, and could exercise until: ',
   followsDeparture: 'Follows from the holder’s departure',
   vestsAs: 'Goes on vesting as security ',

@@ -4,7 +4,6 @@ export type FigureType = 'text' | 'date' | 'count' | 'money' | 'price' | 'percen
 export type Figure = string | number | null;
 
 export interface ReportTable {
-  /** Also a sheet's name, so at most 31 characters. */
   title: string;
   columns: { heading: string; type: FigureType }[];
   rows: Figure[][];

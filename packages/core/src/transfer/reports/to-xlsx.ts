@@ -18,6 +18,7 @@ export const HEADING_STYLE: CellStyle = {
 };
 
 const WIDEST_COLUMN = 60;
+const LONGEST_SHEET_NAME = 31;
 // Spreadsheets count days from 1900, and get its first two months wrong.
 const FIRST_REAL_DATE = '1900-03-01';
 
@@ -48,7 +49,7 @@ function sheetOf({ title, columns, rows, total }: ReportTable): WriteSheet {
     });
   });
   return {
-    name: title,
+    name: title.slice(0, LONGEST_SHEET_NAME),
     cells,
     columns: widths.map((width) => ({ width: Math.min(width + 5, WIDEST_COLUMN) })),
     freezePane: { rows: 1 },

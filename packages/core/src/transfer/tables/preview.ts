@@ -6,7 +6,7 @@ import { PlanBuilder, type ImportPlan, type Progress } from '../plan';
 import { columnReaders } from './cells';
 import { withRowPerHolding } from './class-columns';
 import { KINDS } from './kinds';
-import { RowError, type Importer, type NewClass, type TableKind } from './kinds/kind';
+import { RowError, type Column, type Importer, type NewClass, type TableKind } from './kinds/kind';
 import { findHeadings, layOut, type Layout, type SheetColumn, type SkippedLine } from './layout';
 import type { Answers, Question } from './questions';
 import { errorsOf, readRow, type PreviewRow } from './rows';
@@ -49,10 +49,11 @@ export interface TablePreview {
   plan: ImportPlan;
 }
 
-function likeliestSheet(sheets: Sheet[], kind: TableKind): number {
+function likeliestSheet(sheets: Sheet[], fields: Column[]): number {
   const matches = sheets.map((sheet) => {
-    const { index, matches } = findHeadings(sheet, KINDS[kind].columns);
-    return index < sheet.rows.length - 1 ? matches : 0;
+    const { index, matches } = findHeadings(sheet, fields);
+    const isFilledIn = matches > 1 && index < sheet.rows.length - 1;
+    return isFilledIn ? matches * fields.length : matches;
   });
   return Math.max(0, matches.indexOf(Math.max(...matches)));
 }
@@ -97,7 +98,7 @@ function importersOf(job: TableImport, plan: PlanBuilder, headings: Record<strin
 export async function previewTable(job: TableImport): Promise<TablePreview> {
   const { kind, sheets, choices = {}, onProgress } = job;
   const fields = KINDS[kind].columns;
-  const sheetIndex = choices.sheet ?? likeliestSheet(sheets, kind);
+  const sheetIndex = choices.sheet ?? likeliestSheet(sheets, fields);
   const asSaved = sheets[sheetIndex] ?? { name: '', rows: [], notices: [] };
   const sheet = kind === 'grants' ? withRowPerHolding(asSaved) : asSaved;
   const layout = layOut(sheet, fields, choices.columns);
@@ -117,7 +118,7 @@ export async function previewTable(job: TableImport): Promise<TablePreview> {
     const row = readRow(sheetRow, readers, layout.width);
     rows.push(row);
     if (leftOut.has(row.line)) row.status = 'left_out';
-    else if (problems.length > 0) row.errors.push('A column is missing');
+    else if (problems.length > 0) row.errors.push(...problems);
     else if (row.errors.length === 0) {
       try {
         row.status = importerFor(row).add(row);

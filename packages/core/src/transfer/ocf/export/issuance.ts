@@ -54,6 +54,8 @@ export function issueGrant(
     comments: remarks({
       kind: isStockKind(kind) && kind !== 'stock' && kind,
       needs83b: needs83b !== electionApplies(grant) && (needs83b ? 'yes' : 'no'),
+      fromPlan: kind === 'warrant' && grant.optionPoolId,
+      earlyExercise: kind === 'warrant' && grant.earlyExercise,
       isOpeningBalance,
       hurdlePrice,
       ...electionRemarks(grant),

@@ -64,7 +64,7 @@ export function grantOf(
     pricePerShare: dollars(issuance.share_price, report),
     exercisePrice: kind === 'rsu' ? null : dollars(issuance.exercise_price, report),
     hurdlePrice: readRemarks(issuance, 'hurdlePrice')[0],
-    earlyExercise: issuance.early_exercisable,
+    earlyExercise: issuance.early_exercisable || hasRemark(issuance, 'earlyExercise'),
     expirationDate: issuance.expiration_date ?? issuance.warrant_expiration_date,
     certificateNumber:
       issuance.custom_id && shortName(issuance.custom_id, report, LONGEST_CERTIFICATE),

@@ -130,8 +130,9 @@ export function classesOf(setting: Setting) {
   });
 
   const poolId = ({ issuance }: Security, shareClassId: string) => {
-    const pool = pools.get(issuance.stock_plan_id);
-    if (issuance.stock_plan_id && pool?.shareClassId !== shareClassId) {
+    const planId = issuance.stock_plan_id ?? readRemarks(issuance, 'fromPlan')[0];
+    const pool = pools.get(planId);
+    if (planId && pool?.shareClassId !== shareClassId) {
       report.repair(
         'The plan is missing or reserves another class, so the grant is kept outside the pools.',
         issuance.custom_id,

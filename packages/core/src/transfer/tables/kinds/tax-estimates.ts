@@ -1,4 +1,5 @@
 import { parseJurisdiction, isUsState } from '../../../entities/schemas';
+import { estimateDueDate } from '../../../taxes';
 import { column, entityColumn, RowError, type KindOfTable } from './kind';
 import { addOnce } from './known-rows';
 
@@ -29,12 +30,11 @@ export const taxEstimatesTable: KindOfTable = {
       'dueDate',
       'date',
       'Due date, Due, Date due, Due on, Due by, Payment due date, Deadline',
-      required,
     ),
     column('jurisdiction', 'line', 'Jurisdiction, Authority, State'),
     entityColumn(', Company, Company name'),
   ],
-  importer({ plan, records }) {
+  importer({ plan, records, headings }) {
     const add = addOnce(plan, 'taxEstimates', records.taxEstimates, {
       keyOf: ({ year, quarter, jurisdiction }) => `${year} ${quarter} ${jurisdiction}`,
     });
@@ -48,6 +48,10 @@ export const taxEstimatesTable: KindOfTable = {
         Object.assign(values, { quarter, year: values.year ?? year, paid: values.paid ?? null });
         const state = parseJurisdiction(String(values.jurisdiction ?? ''));
         if (isUsState(state)) values.jurisdiction = state;
+        else if (!headings.dueDate && /^(?:19|2[01])\d\d$/.test(String(values.year))) {
+          values.dueDate = estimateDueDate(records, Number(values.year), Number(quarter)).date;
+          row.notes.push('The file has no due dates, so the federal one for the quarter is used');
+        }
         return add(row, { ...values, entityId: records.entity.id });
       },
     };

@@ -5,6 +5,7 @@ import { fileName, saveReport } from '../../data/files';
 import { t } from '../../strings';
 import { EntityChoice } from '../components/EntityChoice';
 import { EquityFiles } from '../components/export/EquityFiles';
+import { TaxFiles } from '../components/export/TaxFiles';
 import { FileCard } from '../components/FileCard';
 import { useCalendarExport } from '../hooks/useCalendarExport';
 
@@ -41,6 +42,7 @@ export function ExportScreen() {
             <EquityFiles records={records} />
           </>
         )}
+        <TaxFiles entity={records?.entity} />
         <Section quiet title={t('sections.calendar')}>
           <FileCard
             icon="calendar"
