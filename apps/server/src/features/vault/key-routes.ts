@@ -6,7 +6,7 @@ import type { Write } from '../../records';
 import type { Services } from '../../services';
 import { endSessionsOf, requireFreshSignIn } from '../auth';
 import { changeProfile } from '../profile';
-import { retireUploadsOf } from './uploads';
+import { deleteRetiredBlobs, retireUploadsOf } from './uploads';
 
 const givesProfile = { tags: ['Vault'], response: { 200: profileSchema } };
 
@@ -22,6 +22,7 @@ async function emptyVault(write: Write) {
     for (const { id } of await write.list(type)) await write.remove(type, id);
   }
   await retireUploadsOf(write.db, write.owner.id);
+  write.afterCommit((stores) => deleteRetiredBlobs(stores, write.owner.id));
 }
 
 export function keyRoutes(api: Api, services: Services) {

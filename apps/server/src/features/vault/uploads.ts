@@ -133,7 +133,7 @@ export async function receiveUpload(
   } catch (error) {
     // A purge may have taken the note while the bytes were arriving.
     if (error instanceof Problem) await blobs.delete(path);
-    throw error instanceof BlobSizeError ? wrongSize(size) : error;
+    throw error instanceof BlobSizeError || body.errored ? wrongSize(size) : error;
   } finally {
     await updateUpload(db, ownerId, noteId).set({ created_at: RETIRED }).execute();
     await deleteRetiredBlobs(services, ownerId);
