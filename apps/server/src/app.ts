@@ -59,6 +59,7 @@ export async function buildApp(config: Config, overrides: Overrides = {}) {
     logger: loggerOptions(config),
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: sendProblem,
+    return503OnClosing: false,
   }) as FastifyInstance;
   const reportFailure = (error: unknown) => app.log.error({ failure: describeFailure(error) });
   const services = await createServices({ config, features: FEATURES, reportFailure }, overrides);

@@ -6,6 +6,8 @@ import { migrate } from './infrastructure/database';
 import type { Overrides, Services } from './services';
 
 const HOUSEKEEPING_INTERVAL_MS = 60 * 60 * 1000;
+/** An AI call's time-out. */
+const LONGEST_REQUEST_MS = 120_000;
 
 export async function runHousekeeping(services: Services) {
   for (const feature of FEATURES) {
@@ -29,6 +31,22 @@ function scheduleHousekeeping(app: FastifyInstance, services: Services) {
   });
 }
 
+/** Node would also wait for kept-alive connections, and for those that a browser opens ahead. */
+function disconnectAfterLastReply(app: FastifyInstance) {
+  let inFlight = 0;
+  app.server.on('request', (_request, response) => {
+    inFlight += 1;
+    response.once('close', () => (inFlight -= 1));
+  });
+  app.addHook('preClose', async () => {
+    const deadline = Date.now() + LONGEST_REQUEST_MS;
+    const timer = setInterval(() => {
+      if (inFlight === 0 || Date.now() > deadline) app.server.closeAllConnections();
+    }, 50).unref();
+    app.server.once('close', () => clearInterval(timer));
+  });
+}
+
 type Built = Awaited<ReturnType<typeof buildApp>>;
 
 /** Migrates and listens. `close` finishes the requests in flight, then closes the database. */
@@ -36,6 +54,7 @@ export async function serve({ app, services }: Built) {
   try {
     await migrate(services.db);
     scheduleHousekeeping(app, services);
+    disconnectAfterLastReply(app);
     await app.listen({ port: services.config.PORT, host: services.config.HOST });
   } catch (error) {
     await app.close();

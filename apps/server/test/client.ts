@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'correct horse battery';
 
-/** Calls the API at `url`. Each method resolves to `{status, headers, body}`. */
+/** Calls the API at `url`, or at several in turn. Each method gives `{status, headers, body}`. */
 export function apiClient(url, token = undefined) {
+  const urls = [url].flat();
+  let turn = 0;
   async function send(method, path, body = undefined, headers = {}) {
     const isBytes = body instanceof Uint8Array;
-    const response = await fetch(`${url}/api${path}`, {
+    const response = await fetch(`${urls[turn++ % urls.length]}/api${path}`, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),

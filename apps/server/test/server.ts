@@ -1,5 +1,6 @@
 import { afterAll } from 'vitest';
 import { openPostgres } from '../src/infrastructure/database';
+import { startServer } from '../src/server';
 import { apiClient, signUp } from './client';
 import { createPostgresDatabase } from './database';
 import { startStandIn } from './stand-ins';
@@ -7,8 +8,9 @@ import { startStandIn } from './stand-ins';
 export { creation, PASSWORD } from './client';
 
 /**
- * A server for one test file, on PostgreSQL if `TEST_DATABASE_URL` is set. Await it at the top of
- * the file. It takes `env` and any of the services, as `startStandIn` does.
+ * A server for one test file. Await it at the top of the file. It takes `env` and any of the
+ * services, as `startStandIn` does. With `TEST_DATABASE_URL` it is two servers on one PostgreSQL
+ * database, which its clients call in turn, so a test also shows that a server keeps no state.
  */
 export async function testServer(options = {}) {
   const postgres =
@@ -19,15 +21,20 @@ export async function testServer(options = {}) {
     now: () => new Date(Date.now() + skewMs),
     ...options,
   });
+  const { services } = server;
+  const twin =
+    postgres &&
+    (await startServer(services.config, { ...services, db: openPostgres(postgres.url) }));
+  const urls = twin ? [server.url, twin.url] : server.url;
   afterAll(async () => {
-    await server.close();
+    await Promise.all([server.close(), twin?.close()]);
     await postgres?.drop();
   });
   return {
     ...server,
-    anonymous: apiClient(server.url),
-    withToken: (token) => apiClient(server.url, token),
-    signUp: (account = {}) => signUp(server.url, account),
+    anonymous: apiClient(urls),
+    withToken: (token) => apiClient(urls, token),
+    signUp: (account = {}) => signUp(urls, account),
     /** Moves the server's clock forward. Access tokens last 15 minutes. */
     passMinutes(minutes) {
       skewMs += minutes * 60_000;

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
+import { apiClient } from './client';
 import { testServer } from './server';
 import { TEST_USER } from './stand-ins';
 
 const server = await testServer();
-const user = server.withToken(TEST_USER.token);
+const user = apiClient(server.url, TEST_USER.token);
 
 test('the fixed token is the test user’s, and never expires', async () => {
   server.passMinutes(60);

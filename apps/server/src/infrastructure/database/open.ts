@@ -1,22 +1,12 @@
 import { chmodSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { sqliteDialect } from './sqlite-dialect';
 import type { Database } from './tables';
 
 export const sqlitePath = (dataDir: string) => join(dataDir, 'entitybook.sqlite');
-
-/** SQLite can roll a schema change back, but Kysely migrates in a transaction only if told so. */
-class TransactionalSqlite extends SqliteDialect {
-  override createAdapter() {
-    return new (class extends SqliteAdapter {
-      override get supportsTransactionalDdl() {
-        return true;
-      }
-    })();
-  }
-}
 
 export function openSqlite(path: string): Database {
   const database = new Sqlite(path);
@@ -26,7 +16,7 @@ export function openSqlite(path: string): Database {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  return new Kysely({ dialect: new TransactionalSqlite({ database }) });
+  return new Kysely({ dialect: sqliteDialect(database) });
 }
 
 export function openPostgres(connectionString: string): Database {
