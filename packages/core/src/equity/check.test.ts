@@ -17,7 +17,8 @@ function withGrant(fields, shares = 400) {
 describe('limits', () => {
   test('a grant past the authorized count says when and by how much', () => {
     const { co, holder } = withGrant({}, 900);
-    co.grant(holder, 200, '2021-03-04');
+    const { id } = co.grant(holder, 200, '2021-03-04');
+    expect(checkEquity(co.records())[0].rowId).toBe(id);
     expect(problems(co)).toEqual([
       'On Mar 4, 2021, Common would exceed its 1,000 authorized by 100, with 1,100 issued.',
     ]);

@@ -1,5 +1,5 @@
-import type { Violation } from '../common';
 import type { EntityRecords } from '../records';
+import type { EquityViolation } from './book/book';
 import { bookOn, END_OF_TIME } from './book/replay';
 
 const MOST_REPORTED = 10;
@@ -12,7 +12,7 @@ const MOST_ROWS = [
 ] as const;
 
 /** Every way in which the entity's equity is impossible on some date, earliest first. */
-export function checkEquity(records: EntityRecords): Violation[] {
+export function checkEquity(records: EntityRecords): EquityViolation[] {
   const exceeded = MOST_ROWS.find(({ type, most }) => records[type].length > most);
   if (!exceeded) return bookOn(records, END_OF_TIME).violations.slice(0, MOST_REPORTED);
   const message = `An entity can have at most ${exceeded.most} ${exceeded.name}.`;

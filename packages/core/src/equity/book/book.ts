@@ -10,6 +10,8 @@ export interface ClassBalance {
   issued: number;
   treasury: number;
   pools: PoolBalance[];
+  /** The row that last issued shares, or changed the limit or a reserve. */
+  lastChangedBy: string;
 }
 
 export interface PoolBalance {
@@ -50,6 +52,9 @@ export interface LedgerEntry {
   ratio?: Ratio;
 }
 
+/** `rowId` is the grant or event at fault; for a limit, the last one that took room. */
+export type EquityViolation = Violation & { rowId?: string };
+
 /** An entity's equity after its events have been applied in order. */
 export interface Book {
   records: EntityRecords;
@@ -59,14 +64,21 @@ export interface Book {
   accounts: Map<string, Account>;
   /** Every ledger line but the grants, which are many and which only `ledger` needs. */
   entries: LedgerEntry[];
-  violations: Violation[];
+  violations: EquityViolation[];
 }
 
 export function openBook(records: EntityRecords): Book {
   const classes = new Map<string, ClassBalance>();
   for (const shareClass of records.shareClasses) {
     const { id, authorized } = shareClass;
-    classes.set(id, { shareClass, authorized, issued: 0, treasury: 0, pools: [] });
+    classes.set(id, {
+      shareClass,
+      authorized,
+      issued: 0,
+      treasury: 0,
+      pools: [],
+      lastChangedBy: id,
+    });
   }
   const pools = new Map<string, PoolBalance>();
   for (const pool of records.optionPools) {
@@ -85,7 +97,12 @@ export const unallocatedIn = ({ pools }: ClassBalance) =>
 export const memberName = (records: EntityRecords, memberId: string) =>
   indexById(records.members).get(memberId)?.name ?? 'This person';
 
-export function refuse(book: Book, code: string, date: IsoDate | null, problem: string) {
+export function refuse(
+  book: Book,
+  code: string,
+  { id: rowId, date }: { id: string; date: IsoDate | null },
+  problem: string,
+) {
   const when = date ? `On ${formatDate(date)}` : 'From the start';
-  book.violations.push({ code, message: `${when}, ${problem}.` });
+  book.violations.push({ code, rowId, message: `${when}, ${problem}.` });
 }

@@ -13,7 +13,7 @@ import { scaleShares } from './ratios';
 
 export function changeAuthorized(book: Book, change: AuthorizedChange) {
   const { id, date, shareClassId, authorized } = change;
-  book.classes.get(shareClassId)!.authorized = authorized;
+  Object.assign(book.classes.get(shareClassId)!, { authorized, lastChangedBy: id });
   book.entries.push({
     kind: 'authorized',
     date,
@@ -32,8 +32,9 @@ export function reservePool(
   const balance = book.pools.get(optionPoolId)!;
   const { shareClassId, name, date: opened } = balance.pool;
   if (opened && date < opened)
-    return refuse(book, 'before_pool', date, `${name} did not exist yet`);
+    return refuse(book, 'before_pool', { id: source.id, date }, `${name} did not exist yet`);
   balance.reserved = reserved;
+  book.classes.get(shareClassId)!.lastChangedBy = source.id;
   book.entries.push({
     kind: 'pool',
     date,
@@ -50,7 +51,7 @@ export function splitClass(book: Book, split: Split) {
   const authorized = scaleShares(balance.authorized, split);
   if (authorized > LIMITS.shares || scaleShares(balance.issued, split) > LIMITS.shares) {
     const problem = `the split would take ${balance.shareClass.name} past ${formatNumber(LIMITS.shares)}`;
-    return refuse(book, 'too_many_shares', date, problem);
+    return refuse(book, 'too_many_shares', split, problem);
   }
 
   let issued = 0;
@@ -77,12 +78,12 @@ export function splitClass(book: Book, split: Split) {
 
 /** Whether the class and its pools are within their limits; says by how much if not. */
 export function checkLimits(book: Book, balance: ClassBalance, date: IsoDate | null): boolean {
-  const { shareClass, authorized, issued, pools } = balance;
+  const { shareClass, authorized, issued, pools, lastChangedBy: id } = balance;
   const overdrawn = pools.find(({ granted, reserved }) => granted > reserved);
   if (overdrawn) {
     const { pool, granted, reserved } = overdrawn;
     const problem = `${pool.name} would be ${formatNumber(granted - reserved)} over its reserve of ${formatNumber(reserved)}`;
-    refuse(book, 'exceeds_pool', date, problem);
+    refuse(book, 'exceeds_pool', { id, date }, problem);
     return false;
   }
   const unallocated = unallocatedIn(balance);
@@ -90,6 +91,6 @@ export function checkLimits(book: Book, balance: ClassBalance, date: IsoDate | n
   if (excess <= 0) return true;
   const inPool = unallocated > 0 ? ` and ${formatNumber(unallocated)} held for the pool` : '';
   const problem = `${shareClass.name} would exceed its ${formatNumber(authorized)} authorized by ${formatNumber(excess)}, with ${formatNumber(issued)} issued${inPool}`;
-  refuse(book, 'exceeds_authorized', date, problem);
+  refuse(book, 'exceeds_authorized', { id, date }, problem);
   return false;
 }

@@ -2,7 +2,7 @@ import { formatNumber } from '../../common';
 import { isStockKind, type ShareEvent, type ShareEventKind } from '../schemas';
 import { findLot, holdingOf, scaleVesting, type Account, type Lot, type Holding } from './account';
 import { memberName, refuse, type Book } from './book';
-import { accountFor, lotFields, takeBack } from './grant-steps';
+import { accountFor, addIssued, lotFields, takeBack } from './grant-steps';
 
 type Action = Pick<ShareEvent, 'kind' | 'vestedOnly'>;
 
@@ -44,13 +44,13 @@ function moveShares(book: Book, account: Account, from: Lot, event: ShareEvent, 
 
   let to = findLot(account, memberId, shareClassId);
   if (to === from) {
-    return refuse(book, 'no_change', date, `the ${kind} would leave the shares where they are`);
+    return refuse(book, 'no_change', event, `the ${kind} would leave the shares where they are`);
   }
   if (!to) account.lots.push((to = { memberId, shareClassId, shares: 0 }));
   from.shares -= shares;
   to.shares += resultingShares;
   book.classes.get(from.shareClassId)!.issued -= shares;
-  book.classes.get(shareClassId)!.issued += resultingShares;
+  addIssued(book, shareClassId, resultingShares, id);
   if (unvested > 0) account.home = to;
   if (unvested > 0 && isConversion) {
     account.optionPoolId = null;
@@ -73,7 +73,7 @@ function moveShares(book: Book, account: Account, from: Lot, event: ShareEvent, 
 
 export function applyShareEvent(book: Book, event: ShareEvent) {
   const { id, kind, date, shares, pricePerShare } = event;
-  const account = accountFor(book, event.grantId, date);
+  const account = accountFor(book, event);
   if (!account) return;
   const memberId = event.memberId ?? account.grant.memberId;
   const lot = findLot(account, memberId, event.shareClassId ?? account.grant.shareClassId);
@@ -81,7 +81,7 @@ export function applyShareEvent(book: Book, event: ShareEvent) {
   if (!lot || !reach || shares > reach.shares) {
     const held = reach?.shares ?? 0;
     const problem = `${memberName(book.records, memberId)} would be ${formatNumber(shares - held)} short: ${formatNumber(held)} can be ${VERBS[kind]} from this holding, not ${formatNumber(shares)}`;
-    return refuse(book, 'exceeds_holding', date, problem);
+    return refuse(book, 'exceeds_holding', event, problem);
   }
 
   if (kind === 'transfer' || kind === 'conversion') {
@@ -89,7 +89,7 @@ export function applyShareEvent(book: Book, event: ShareEvent) {
     if (shares <= vested) return moveShares(book, account, lot, event, 0);
     if (shares === reach.shares) return moveShares(book, account, lot, event, reach.unvested);
     const problem = `${formatNumber(shares - vested)} of the shares ${VERBS[kind]} by ${memberName(book.records, memberId)} would be unvested. Move at most the ${formatNumber(vested)} vested, or all ${formatNumber(reach.shares)} with their vesting`;
-    return refuse(book, 'moves_unvested', date, problem);
+    return refuse(book, 'moves_unvested', event, problem);
   }
 
   const source = { type: 'shareEvents', id } as const;

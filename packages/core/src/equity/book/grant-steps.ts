@@ -1,5 +1,12 @@
 import { addDays, earlierOf, formatDate, formatNumber, type IsoDate } from '../../common';
-import { isOptionKind, kindOf, type Departure, type Exercise, type Grant } from '../schemas';
+import {
+  isOptionKind,
+  kindOf,
+  type Departure,
+  type Exercise,
+  type Grant,
+  type ShareEvent,
+} from '../schemas';
 import { openAccount, holdingOf, type Account, type Lot } from './account';
 import { memberName, refuse, type Book, type LedgerEntry } from './book';
 
@@ -12,26 +19,33 @@ export const windowEndOf = (departure: Pick<Departure, 'date' | 'exerciseUntil'>
 export const priceOf = (grant: Grant) =>
   isOptionKind(kindOf(grant)) ? grant.exercisePrice : grant.pricePerShare;
 
+export function addIssued(book: Book, shareClassId: string, shares: number, rowId: string) {
+  const balance = book.classes.get(shareClassId)!;
+  balance.issued += shares;
+  balance.lastChangedBy = rowId;
+}
+
 export function issueGrant(book: Book, grant: Grant) {
   const { id, grantDate: date, shares, memberId, shareClassId, optionPoolId } = grant;
   book.accounts.set(id, openAccount(grant));
-  book.classes.get(shareClassId)!.issued += shares;
+  addIssued(book, shareClassId, shares, id);
   if (optionPoolId) {
     const balance = book.pools.get(optionPoolId)!;
     balance.granted += shares;
     if (balance.pool.shareClassId !== shareClassId) {
       const problem = `the grant to ${memberName(book.records, memberId)} is not in the class that ${balance.pool.name} reserves`;
-      refuse(book, 'wrong_pool', date, problem);
+      refuse(book, 'wrong_pool', { id, date }, problem);
     }
   }
 }
 
-export function accountFor(book: Book, grantId: string, date: IsoDate): Account | undefined {
+export function accountFor(book: Book, event: Exercise | ShareEvent): Account | undefined {
+  const { grantId } = event;
   const account = book.accounts.get(grantId);
   if (account) return account;
   const { memberId, grantDate } = book.records.grants.find(({ id }) => id === grantId)!;
   const problem = `the grant to ${memberName(book.records, memberId)} did not exist yet: it is dated ${formatDate(grantDate)}`;
-  refuse(book, 'before_grant', date, problem);
+  refuse(book, 'before_grant', event, problem);
 }
 
 export const lotFields = ({ grant }: Account, { memberId, shareClassId }: Lot) => ({
@@ -60,10 +74,10 @@ function exerciseProblem(book: Book, account: Account, { date, shares }: Exercis
 
 export function exerciseOptions(book: Book, exercise: Exercise) {
   const { id, date, shares } = exercise;
-  const account = accountFor(book, exercise.grantId, date);
+  const account = accountFor(book, exercise);
   if (!account) return;
   if (shares > exercisableOn(account, date)) {
-    return refuse(book, 'exceeds_exercisable', date, exerciseProblem(book, account, exercise));
+    return refuse(book, 'exceeds_exercisable', exercise, exerciseProblem(book, account, exercise));
   }
   const { vestedOptions } = holdingOf(account, account.home, date);
   account.options -= shares;
