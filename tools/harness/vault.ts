@@ -20,14 +20,24 @@ function seal(key, plain, context) {
   return Buffer.concat([iv, encrypt(key, iv, plain, context)]).toString('base64');
 }
 
+export const wrappingKeyOf = ({ keySalt, keyIterations }, passphrase) =>
+  pbkdf2Sync(
+    passphrase.normalize('NFC'),
+    Buffer.from(keySalt, 'base64'),
+    keyIterations,
+    32,
+    'sha256',
+  );
+
 /** The body of `PUT /profile/vault-key`. */
 export function wrapVaultKey(vaultKey, passphrase) {
-  const salt = randomBytes(SALT_BYTES);
-  const wrappingKey = pbkdf2Sync(passphrase.normalize('NFC'), salt, KEY_ITERATIONS, 32, 'sha256');
-  return {
-    wrappedVaultKey: seal(wrappingKey, vaultKey, 'vault-key'),
-    keySalt: salt.toString('base64'),
+  const derivation = {
+    keySalt: randomBytes(SALT_BYTES).toString('base64'),
     keyIterations: KEY_ITERATIONS,
+  };
+  return {
+    ...derivation,
+    wrappedVaultKey: seal(wrappingKeyOf(derivation, passphrase), vaultKey, 'vault-key'),
     verifier: createHmac('sha256', vaultKey).update('verifier').digest('base64'),
   };
 }
@@ -39,19 +49,24 @@ export async function createVaultKey(api, passphrase) {
   return (api.vaultKey = vaultKey);
 }
 
-/** Opens a wrapped key or a sealed text. */
-export function unseal(key, base64, context) {
-  const sealed = Buffer.from(base64, 'base64');
-  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
-  decipher.setAAD(Buffer.from(context)).setAuthTag(sealed.subarray(-16));
-  return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+function decrypt(key, iv, encrypted, context) {
+  const decipher = createDecipheriv('aes-256-gcm', key, iv);
+  decipher.setAAD(Buffer.from(context)).setAuthTag(encrypted.subarray(-16));
+  return Buffer.concat([decipher.update(encrypted.subarray(0, -16)), decipher.final()]);
 }
 
-export async function unlockVault(api, passphrase) {
-  const { wrappedVaultKey, keySalt, keyIterations } = await api.get('/profile');
-  const salt = Buffer.from(keySalt, 'base64');
-  const wrappingKey = pbkdf2Sync(passphrase.normalize('NFC'), salt, keyIterations, 32, 'sha256');
-  return unseal(wrappingKey, wrappedVaultKey, 'vault-key');
+export function unseal(key, base64, context) {
+  const sealed = Buffer.from(base64, 'base64');
+  return decrypt(key, sealed.subarray(0, 12), sealed.subarray(12), context);
+}
+
+export const unsealText = (vaultKey, text, rowId) =>
+  unseal(vaultKey, text.slice(SEALED_PREFIX.length), `text:${rowId}`).toString();
+
+export async function readDocument(api, vaultKey, { id, iv, wrappedFileKey }) {
+  const stored = Buffer.from(await (await api.fetch(`/documents/${id}/blob`)).arrayBuffer());
+  const key = unseal(vaultKey, wrappedFileKey, `file-key:${id}`);
+  return decrypt(key, Buffer.from(iv, 'base64'), stored, `file:${id}`);
 }
 
 export const sealText = (vaultKey, text, rowId) =>

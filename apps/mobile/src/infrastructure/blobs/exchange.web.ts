@@ -7,7 +7,7 @@ export const exchange: Exchange = async ({ body, onProgress, ...request }) => {
   const report = ({ progress = 0 }: AxiosProgressEvent) => onProgress(progress);
   const { status, data } = await http<ArrayBuffer>(
     body
-      ? { ...request, method: 'PUT', data: new Blob([body as BlobPart]), onUploadProgress: report }
+      ? { ...request, method: 'PUT', data: body, onUploadProgress: report }
       : { ...request, onDownloadProgress: report },
   );
   return { status, bytes: new Uint8Array(data) };
