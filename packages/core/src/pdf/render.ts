@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import type { PdfBlock, PdfDocument, PdfFonts, RenderedPdf } from './document';
 import { Flow, MARGIN } from './flow';
-import { drawFacts, drawTable } from './table';
+import { drawFacts, drawTable, openingHeight } from './table';
 import { COLORS, lineHeight, Typesetter, type TextStyle } from './typesetter';
 
 const TITLE: TextStyle = { weight: 'bold', size: 19, color: COLORS.navy };
@@ -12,7 +12,7 @@ const SMALL: TextStyle = { weight: 'regular', size: 8, color: COLORS.muted };
 
 const BLOCK_GAP = 8;
 /** A heading is never left at the foot of a page without the start of its section. */
-const HEADING_ROOM = 100;
+const SECTION_START = 40;
 const SIGNING_ROOM = 40;
 const SIGNATURE_GAP = 24;
 const PAGE_NUMBER_ROOM = 90;
@@ -36,11 +36,15 @@ function drawSignatures(flow: Flow, labels: string[]) {
   }
 }
 
-function drawBlock(flow: Flow, block: PdfBlock) {
+function drawBlock(flow: Flow, block: PdfBlock, next?: PdfBlock) {
   switch (block.kind) {
     case 'heading':
       flow.skip(BLOCK_GAP);
-      flow.makeRoom(HEADING_ROOM);
+      flow.makeRoom(
+        lineHeight(HEADING) +
+          BLOCK_GAP +
+          (next?.kind === 'table' ? openingHeight(next) : SECTION_START),
+      );
       flow.write(block.text, HEADING);
       return flow.skip(BLOCK_GAP / 2);
     case 'pageBreak':
@@ -85,7 +89,7 @@ export async function renderPdf(document: PdfDocument, fonts: PdfFonts): Promise
   flow.skip(BLOCK_GAP);
   flow.rule(COLORS.navy, 1.5);
   flow.skip(BLOCK_GAP);
-  for (const block of document.blocks) drawBlock(flow, block);
+  document.blocks.forEach((block, index, blocks) => drawBlock(flow, block, blocks[index + 1]));
   if (type.missingCharacters.size > 0) flow.write(MISSING_NOTE, SMALL);
   drawFooters(pdf, flow, document.footer ?? '');
 

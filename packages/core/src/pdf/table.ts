@@ -3,7 +3,8 @@ import type { Flow } from './flow';
 import { COLORS, lineHeight, type TextStyle } from './typesetter';
 
 const PAD_X = 5;
-const PAD_Y = 4;
+const PAD_Y = 3;
+const MOST_ROWS_KEPT_TOGETHER = 8;
 const LABEL_SHARE = 0.34;
 
 const BODY: TextStyle = { weight: 'regular', size: 9, color: COLORS.text };
@@ -88,6 +89,11 @@ function columnWidths(flow: Flow, { columns, rows, total }: PdfTable): number[] 
   return widths;
 }
 
+/** The room that a table wants where it starts: all of a short one, or a long one's first rows. */
+export const openingHeight = ({ rows, total }: PdfTable) =>
+  (1 + Math.min(rows.length + (total ? 1 : 0), MOST_ROWS_KEPT_TOGETHER)) *
+  (lineHeight(BODY) + 2 * PAD_Y);
+
 export function drawTable(flow: Flow, table: PdfTable) {
   const widths = columnWidths(flow, table);
   const cellsOf = (texts: string[], style: TextStyle) =>
@@ -100,7 +106,7 @@ export function drawTable(flow: Flow, table: PdfTable) {
   const headings = table.columns.map((column) => column.heading);
   const drawHeadings = () => drawRow(flow, cellsOf(headings, HEADING), { shaded: true });
 
-  flow.makeRoom(5 * lineHeight(BODY));
+  flow.makeRoom(openingHeight(table));
   drawHeadings();
   for (const row of table.rows) drawRow(flow, cellsOf(row, BODY), { afterBreak: drawHeadings });
   if (!table.total) return;

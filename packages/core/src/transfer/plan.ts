@@ -4,6 +4,7 @@ import {
   applyEdits,
   draftRow,
   homeOf,
+  RECORD_NAMES,
   recordTypes,
   type Change,
   type Portfolio,
@@ -35,7 +36,7 @@ export const filledFields = (type: RecordName, given: object) =>
 
 /** Collects new rows through the same schemas as the forms. */
 export class PlanBuilder {
-  readonly saved: SavedRow[] = [];
+  private readonly saved: SavedRow[] = [];
   private readonly changes: Change[] = [];
 
   constructor(
@@ -71,6 +72,8 @@ export class PlanBuilder {
     if (after.entities.length > LIMITS.entitiesPerOwner) {
       problems.push(`An account holds at most ${formatNumber(LIMITS.entitiesPerOwner)} entities.`);
     }
-    return { changes: this.changes, after, problems };
+    // Each type comes after the types that it refers to.
+    const byType = groupBy(this.changes, ({ type }) => type);
+    return { changes: RECORD_NAMES.flatMap((type) => byType.get(type) ?? []), after, problems };
   }
 }

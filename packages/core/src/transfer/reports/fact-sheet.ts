@@ -50,7 +50,7 @@ export function factSheetReport(records: EntityRecords, today: IsoDate): Report 
       ['EIN', entity.ein && formatEin(entity.ein)],
       [
         'Tax classification',
-        `${inWords(classification)}${isDefault ? ' (by default; no election is recorded)' : ''}`,
+        `${inWords(classification)}${isDefault && entity.type === 'LLC' ? ' (by default; no election is recorded)' : ''}`,
       ],
       ['Fiscal year ends in', monthName(entity.fiscalYearEndMonth)],
       ['Principal address', entity.principalAddress],

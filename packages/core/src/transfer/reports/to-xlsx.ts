@@ -12,8 +12,10 @@ export const NUMBER_FORMATS: Record<FigureType, string> = {
   percent: '0.00%',
 };
 
+const BOLD = { name: 'Calibri', size: 11, bold: true };
+
 export const HEADING_STYLE: CellStyle = {
-  font: { bold: true, color: { rgb: 'FFFFFF' } },
+  font: { ...BOLD, color: { rgb: 'FFFFFF' } },
   fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb: '1C2A4E' } },
 };
 
@@ -42,7 +44,7 @@ function sheetOf({ title, columns, rows, total }: ReportTable): WriteSheet {
       const type = figures === total && column === 0 ? 'text' : columns[column]!.type;
       const style = {
         numFmt: NUMBER_FORMATS[type],
-        ...(figures === total && { font: { bold: true } }),
+        ...(figures === total && { font: BOLD }),
       };
       cells.set(`${row + 1},${column}`, { value: valueOf(figure, type), style });
       widths[column] = Math.max(widths[column]!, printed(figure, type).length);
@@ -53,6 +55,7 @@ function sheetOf({ title, columns, rows, total }: ReportTable): WriteSheet {
     cells,
     columns: widths.map((width) => ({ width: Math.min(width + 5, WIDEST_COLUMN) })),
     freezePane: { rows: 1 },
+    pageSetup: { orientation: 'landscape', fitToPage: true, fitToWidth: 1, fitToHeight: 0 },
   };
 }
 

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { ZodError } from 'zod';
 import { formatDate, formatNumber, laterOf } from '../../../common';
 import { capTable, checkEquity } from '../../../equity';
@@ -64,7 +63,7 @@ function faultIn(history: History, family: Security[], context: Context): string
 const releasesOf = (family: Security[]) =>
   family
     .flatMap(({ events }) => events.filter(({ action }) => action === 'RELEASE'))
-    .map((event) => ({ date: event.transaction.date, shares: new Big(sharesIn(event)!) }));
+    .map((event) => ({ date: event.transaction.date, shares: sharesIn(event)! }));
 
 /** Small changes of terms that let a history stand, each with what to tell the user. */
 function easings([root, ...rest]: Security[]): [NewFields<'grants'>, string][] {

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import {
   addDays,
   addMonths,
@@ -10,7 +9,7 @@ import {
   type IsoDate,
 } from '../../../common';
 import { ALLOCATIONS, type Grant } from '../../../equity';
-import { wholeShares, type Context } from './context';
+import type { Context } from './context';
 import type { VestingCondition } from './format';
 import type { Security } from './securities';
 
@@ -29,11 +28,11 @@ export type Vesting = Partial<
 /** With no date, it waits for a milestone. */
 export interface Step {
   date: IsoDate | null;
-  shares: Big;
+  shares: number;
 }
 
-// Portions such as 1/48 do not end, so their sums fall a hair short of a whole share.
-const SETTLED_PLACES = 5;
+// Portions such as 1/48 do not end, so their sums miss a whole share by this part of the grant.
+const TOLERANCE = 1e-13;
 const MOST_STEPS = 10_000;
 
 function datesOf(
@@ -68,7 +67,7 @@ function stepsOf(
   const followers = new Set(conditions.flatMap((condition) => condition.next_condition_ids));
   const metOn = new Map<string, IsoDate | null>();
   const steps: Step[] = [];
-  let vested = new Big(0);
+  let vested = 0;
   let previous: IsoDate | null = start;
   let candidates = [conditions.find(({ id }) => !followers.has(id)) ?? conditions[0]!];
   while (candidates.length > 0 && steps.length < MOST_STEPS) {
@@ -83,11 +82,13 @@ function stepsOf(
       .sort((a, b) => ((a.dates[0] ?? '~') < (b.dates[0] ?? '~') ? -1 : 1));
     const { condition, dates } = next!;
     if (others.length > 0 && !dates[0]) break;
-    const { portion, quantity = new Big(0) } = condition;
-    const whole = new Big(total).minus(portion?.remainder ? vested : 0);
-    const shares = portion ? whole.times(portion.numerator).div(portion.denominator) : quantity;
-    if (shares.gt(0)) steps.push(...dates.map((date) => ({ date, shares })));
-    vested = vested.plus(shares.times(dates.length));
+    const { portion, quantity } = condition;
+    const whole = total - (portion?.remainder ? vested : 0);
+    const shares = portion
+      ? (whole * portion.numerator.toNumber()) / portion.denominator.toNumber()
+      : (quantity?.toNumber() ?? 0);
+    if (shares > 0) steps.push(...dates.map((date) => ({ date, shares })));
+    vested += shares * dates.length;
     metOn.set(condition.id, (previous = dates[dates.length - 1]!));
     candidates = condition.next_condition_ids.flatMap((id) =>
       metOn.has(id) ? [] : (byId.get(id) ?? []),
@@ -108,9 +109,9 @@ function asRegular(steps: Step[], start: IsoDate, total: number): Vesting | null
   const every = second - first;
   const length = elapsed[elapsed.length - 1]!;
   const isEven = steps.every(({ shares }, index) => {
-    const share = new Big(total).times(index === 0 ? first || 0 : every || 0).div(length || 1);
+    const share = (total * (index === 0 ? first : every)) / length;
     return (
-      elapsed[index] === first + index * every && share.minus(shares).round(SETTLED_PLACES).eq(0)
+      elapsed[index] === first + index * every && Math.abs(share - shares) <= total * TOLERANCE
     );
   });
   if (!isEven || !(every > 0) || first % every !== 0 || length > LIMITS.vestingMonths) return null;
@@ -121,14 +122,11 @@ function asRegular(steps: Step[], start: IsoDate, total: number): Vesting | null
 /** Whole shares that add up to the grant. Whatever the steps leave over waits for a milestone. */
 export function asTranches(steps: Step[], total: number, roundsHalfUp = false): Grant['tranches'] {
   const tranches: Grant['tranches'] = [];
-  let exact = new Big(0);
+  let exact = total * TOLERANCE + (roundsHalfUp ? 0.5 : 0);
   let given = 0;
   for (const { date, shares } of steps) {
-    exact = exact.plus(shares);
-    const due = Math.min(
-      total,
-      wholeShares(exact.round(SETTLED_PLACES).plus(roundsHalfUp ? 0.5 : 0)),
-    );
+    exact += shares;
+    const due = Math.min(total, Math.floor(exact));
     if (due > given) tranches.push({ date, shares: due - given });
     given = due;
   }
@@ -157,7 +155,7 @@ export function vestingOf(
     return { tranches: byMonth(tranches) };
   };
   if (vestings.length > 0)
-    return listed(vestings.map((step) => ({ date: step.date, shares: step.amount })));
+    return listed(vestings.map((step) => ({ date: step.date, shares: step.amount.toNumber() })));
   if (!termsId) return {};
 
   const terms = indexById(ocf.vesting_terms).get(termsId);

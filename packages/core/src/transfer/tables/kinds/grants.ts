@@ -33,7 +33,6 @@ function grantsImporter(setting: ImporterSetting): Importer {
   const unmatched = groupBy(records.grants, grantKey);
   const newHolders: string[] = [];
   const newClasses = new Map<string, NewClass & { rowId: string }>();
-  const grants: NewFields<'grants'>[] = [];
 
   function findHolder({ values }: RowInFile) {
     const { holder, email } = values as { holder: string; email?: string };
@@ -113,7 +112,7 @@ function grantsImporter(setting: ImporterSetting): Importer {
       const needs83b = fields.election83bFiled !== null || electionApplies(fields as Grant);
       if (needs83b && !fields.election83bFiled)
         row.notes.push('Unvested stock, so it gets an 83(b) clock');
-      grants.push({ ...given, needs83b });
+      plan.add('grants', { ...given, needs83b });
       return 'new';
     },
 
@@ -127,7 +126,7 @@ function grantsImporter(setting: ImporterSetting): Importer {
           kind: /preferred/i.test(name) ? 'preferred' : 'common',
         });
       }
-      for (const grant of grants) plan.add('grants', grant);
+
       return { newHolders, newClasses: [...newClasses.values()] };
     },
   };
