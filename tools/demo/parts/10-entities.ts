@@ -98,8 +98,8 @@ export async function enter(api) {
     ...office,
   });
   await addOwners(api, consulting, allMine);
-  const licence = { label: 'City licence', value: 'L-0006', expiryDate: '2027-08-31' };
-  await api.create('entity-facts', { entityId: consulting.id, ...licence });
+  const license = { label: 'City license', value: 'L-0006', expiryDate: '2027-08-31' };
+  await api.create('entity-facts', { entityId: consulting.id, ...license });
 
   await addLabs(api);
 

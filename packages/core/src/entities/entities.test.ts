@@ -224,7 +224,7 @@ describe('dates', () => {
         { state: 'NY', agentRenewalDate: '2027-03-01', status: 'withdrawn' },
       ],
       entityFacts: [
-        { label: 'City licence', value: 'A-1', expiryDate: '2026-12-01' },
+        { label: 'City license', value: 'A-1', expiryDate: '2026-12-01' },
         { label: 'D-U-N-S', value: '1' },
       ],
     };
@@ -233,10 +233,10 @@ describe('dates', () => {
     expect(titles({})).toEqual([
       'Renew registered agent in Delaware',
       'Renew registered agent in California',
-      'City licence expires',
+      'City license expires',
     ]);
     expect(titles({ status: 'dissolved', dissolutionDate: TODAY })).toEqual([
-      'City licence expires',
+      'City license expires',
     ]);
   });
 });

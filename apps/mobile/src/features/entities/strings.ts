@@ -108,7 +108,7 @@ export const t = defineStrings('entities', {
     suggestions: {
       stateTaxId: 'State tax ID',
       duns: 'D-U-N-S',
-      licence: 'Business licence',
+      license: 'Business license',
       permit: 'Sales tax permit',
     },
   },

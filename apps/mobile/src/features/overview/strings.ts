@@ -23,7 +23,7 @@ export const t = defineStrings('overview', {
     title: 'Add to %{name}',
     label: 'Add a record',
     fact: 'Fact',
-    factHelp: 'A tax ID, D-U-N-S number or licence',
+    factHelp: 'A tax ID, D-U-N-S number or license',
     name: 'Former name or DBA',
     nameHelp: 'Search finds it by this name too',
   },

@@ -59,6 +59,8 @@ export const t = defineStrings('ownership', {
     date: 'Owned this way since',
     firstDateHelp: 'Usually the formation date. Taxes go by who owned it in each year.',
     laterDateHelp: 'Keep this date to correct a mistake. Choose a later one to record a change.',
+    conflict:
+      'The owners were changed on another device. Your entries are still here: save again to replace that change.',
     repeated: 'This owner is already listed',
     nameRequired: 'Required',
     hasShares: {

@@ -7,6 +7,6 @@ export interface HistoryPage {
 }
 
 export async function fetchHistory(entityId: string, cursor?: string) {
-  const { data } = await api.getEntityHistory({ path: { id: entityId }, query: { cursor } });
+  const { data } = await api.listHistory({ path: { id: entityId }, query: { cursor } });
   return data as HistoryPage;
 }

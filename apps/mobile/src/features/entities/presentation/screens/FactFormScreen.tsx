@@ -11,7 +11,7 @@ import {
 import { entityLink } from '../../domain/links';
 import { t } from '../../strings';
 
-const SUGGESTED_LABELS = (['stateTaxId', 'duns', 'licence', 'permit'] as const).map((key) =>
+const SUGGESTED_LABELS = (['stateTaxId', 'duns', 'license', 'permit'] as const).map((key) =>
   t(`fact.suggestions.${key}`),
 );
 

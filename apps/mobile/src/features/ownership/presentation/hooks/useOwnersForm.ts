@@ -1,12 +1,19 @@
 import { field, sumOf } from '@entitybook/core/common';
 import { byName } from '@entitybook/core/entities';
 import { identityOf } from '@entitybook/core/people';
-import type { EntityRecords, Portfolio } from '@entitybook/core/records';
+import { findEntity, type EntityRecords, type Portfolio } from '@entitybook/core/records';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useZodForm, type Choice } from '@/components';
 import { newId } from '@/infrastructure/crypto';
-import { saveChanges, usePortfolio, useToday } from '@/infrastructure/store';
+import {
+  refresh,
+  saveChanges,
+  storedPortfolio,
+  usePortfolio,
+  useToday,
+} from '@/infrastructure/store';
 import {
   latestOwners,
   ME,
@@ -38,8 +45,9 @@ function ownerChoices(portfolio: Portfolio, { entity, members }: EntityRecords):
 export function useOwnersForm(records: EntityRecords) {
   const portfolio = usePortfolio();
   const today = useToday();
-  const [opened] = useState(() => ({ records, entries: latestOwners(records, today, newId) }));
-  const form = useZodForm(ownersSchema(portfolio), opened.entries);
+  const [opened] = useState(() => latestOwners(records, today, newId));
+  const [seen, setSeen] = useState(records);
+  const form = useZodForm(ownersSchema(portfolio), opened);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'owners' });
   const typed: Record<string, unknown>[] = useWatch({ control: form.control, name: 'owners' });
   const total = sumOf(typed.map(({ percent }) => percentSchema.safeParse(percent).data ?? 0));
@@ -50,6 +58,17 @@ export function useOwnersForm(records: EntityRecords) {
       { who: SOMEONE_NEW, name: null, percent, newMemberId: newId() },
       { focusName: `owners.${fields.length}.name` },
     );
+  }
+
+  /** The owners are several rows, so no one version can show that another device changed them. */
+  async function save(entries: OwnerEntries) {
+    await refresh();
+    const latest = findEntity(storedPortfolio(), records.entity.id) ?? records;
+    if (!isEqual([latest.grants, latest.shareEvents], [seen.grants, seen.shareEvents])) {
+      setSeen(latest);
+      throw new Error(t('form.conflict'));
+    }
+    await saveChanges(ownerChanges(storedPortfolio(), latest, entries, newId));
   }
 
   return {
@@ -63,8 +82,7 @@ export function useOwnersForm(records: EntityRecords) {
       asksName: needsName(typed[index]?.who, portfolio),
     })),
     choices: ownerChoices(portfolio, records),
-    isFirstEntry: opened.records.grants.length === 0,
-    save: async (entries: OwnerEntries) =>
-      void (await saveChanges(ownerChanges(portfolio, records, entries, newId))),
+    isFirstEntry: seen.grants.length === 0,
+    save,
   };
 }
