@@ -56,7 +56,7 @@ export function entityGrounding(
   const text = [
     entityFacts(portfolio, records, today),
     section('Open deadlines, soonest first', deadlines, (each) => describeDeadline(each, today)),
-    ...taxSections(records),
+    ...taxSections(portfolio, records, today),
     ...equitySections(records, today),
     section('People', members, (member) =>
       line(

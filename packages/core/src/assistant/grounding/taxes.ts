@@ -1,17 +1,23 @@
-import { formatDate, formatMoney, formatPercent } from '../../common';
-import type { EntityRecords } from '../../records';
-import { amountOwed } from '../../taxes';
-import { line, section } from './lines';
+import { formatDate, formatMoney, type IsoDate } from '../../common';
+import type { EntityRecords, Portfolio } from '../../records';
+import { taxYearsOf, taxYearSummary, type SummaryLine } from '../../taxes';
+import { factSection, line } from './lines';
 
-export const taxSections = (records: EntityRecords): string[] => [
-  section('Tax estimates, last entered first', [...records.taxEstimates].reverse(), (estimate) =>
-    line(
-      `${estimate.year} Q${estimate.quarter}`,
-      `income ${formatMoney(estimate.estIncome)}`,
-      `rate ${formatPercent(estimate.ratePct)}`,
-      `paid ${formatMoney(estimate.paid)}`,
-      `owed ${formatMoney(amountOwed(estimate))}`,
-      estimate.dueDate && `due ${formatDate(estimate.dueDate)}`,
-    ),
-  ),
-];
+const MOST_YEARS = 4;
+
+const describeLine = ({ label, amount, date, note }: SummaryLine) =>
+  line(label, amount && formatMoney(amount), date && formatDate(date), note);
+
+export function taxSections(portfolio: Portfolio, { entity }: EntityRecords, today: IsoDate) {
+  const { years } = taxYearsOf(portfolio, entity.id, today);
+  return [
+    ...years
+      .slice(0, MOST_YEARS)
+      .flatMap((year) =>
+        taxYearSummary(portfolio, entity.id, year, today).map(({ heading, lines, notes }) =>
+          factSection(`Tax year ${year}: ${heading}`, [...lines.map(describeLine), ...notes]),
+        ),
+      ),
+    factSection('Tax years that are not listed here', years.slice(MOST_YEARS).map(String)),
+  ];
+}

@@ -1,0 +1,2 @@
+export { RemindersBanner } from './presentation/components/RemindersBanner';
+export { useReminders } from './presentation/hooks/useReminders';
