@@ -8,5 +8,6 @@ import { overviewSection } from './components/OverviewTab';
 export const SECTIONS: [EntitySection, ...EntitySection[]] = [
   overviewSection,
   peopleSection,
+  documentsSection,
   equitySection,
 ];

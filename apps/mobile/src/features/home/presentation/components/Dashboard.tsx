@@ -2,6 +2,7 @@ import { formatDate, formatMoney, formatNumber } from '@entitybook/core/common';
 import { deadlineFeed, DUE_SOON_DAYS, type Deadline } from '@entitybook/core/deadlines';
 import { Button, Column, open, RowCard, Section, StatCard, StatGrid, Strip } from '@/components';
 import { DeadlineCard } from '@/components/deadline';
+import { RemindersBanner } from '@/features/reminders';
 import { usePortfolio, useToday } from '@/infrastructure/store';
 import { amountToPay, PAYMENT_HORIZON_DAYS, stripOrder } from '../../domain/summary';
 import { t } from '../../strings';
@@ -72,6 +73,7 @@ export function Dashboard() {
         />
       </StatGrid>
       <DueSoon feed={feed} />
+      <RemindersBanner />
     </>
   );
 }
