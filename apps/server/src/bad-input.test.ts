@@ -196,6 +196,12 @@ test('a body past its limit is refused with the limit', async () => {
   expect((await owner.post('/imports', padded(LIMITS.importBytes))).body.detail).toContain('20 MB');
 });
 
+test('a list of millions of items is refused without being validated', async () => {
+  const text = `{"changes":[${'0,'.repeat(5_000_000)}0]}`;
+  const { body } = await sendText('POST', '/imports', text)(subjects[0]);
+  expect(body).toMatchObject({ status: 400, detail: 'A list in the body is too long.' });
+});
+
 test('an address that cannot be read gets a problem document', async () => {
   for (const path of ['/entities/%E0%A4%A', `/entities/${'a'.repeat(5_000)}`, '/nothing']) {
     const answer = await expectClearAndAlike(path.slice(0, 20), ({ owner }) => owner.get(path));

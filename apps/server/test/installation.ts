@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
-import { removeFolder, startServer, temporaryFolder } from '../../../tools/harness/server';
+import { SERVER_SCRIPT } from '../../../tools/build/build.js';
+import { removeFolder, startProgram, temporaryFolder } from '../../../tools/harness/server';
 import { buildApp } from '../src/app';
 import { loadConfig } from '../src/infrastructure/config';
 import { runHousekeeping } from '../src/server';
@@ -32,6 +35,20 @@ async function newBucket() {
   return settings;
 }
 
+async function keysInStore({ blobs }) {
+  const keys = [];
+  for await (const { key } of blobs.list()) keys.push(key);
+  return keys;
+}
+
+/** Read from the disk itself, since the store does not list half-written files. */
+async function filesIn(folder) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => `${basename(entry.parentPath)}/${entry.name}`);
+}
+
 /** Empty storage, and a way to run the built server on it as real processes. */
 export async function newInstallation({ postgres = false, s3 = false } = {}) {
   const database = postgres ? await createPostgresDatabase() : undefined;
@@ -53,18 +70,14 @@ export async function newInstallation({ postgres = false, s3 = false } = {}) {
     settings,
     inspect,
     async start(more = {}) {
-      const server = await startServer({ ...settings, ...more });
+      const server = await startProgram([SERVER_SCRIPT], { ...settings, ...more });
       started.push(server);
       return server;
     },
     /** Runs the hourly jobs as if two days had passed. */
     tidyLater: () => inspect(runHousekeeping, 48),
-    blobKeys: () =>
-      inspect(async ({ blobs }) => {
-        const keys = [];
-        for await (const { key } of blobs.list()) keys.push(key);
-        return keys.sort();
-      }),
+    blobKeys: async () =>
+      (await (s3 ? inspect(keysInStore) : filesIn(join(settings.DATA_DIR, 'blobs')))).sort(),
     async remove() {
       await Promise.all(started.map((server) => server.stop()));
       await database?.drop();

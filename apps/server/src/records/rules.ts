@@ -44,4 +44,4 @@ export interface WriteRules {
 }
 
 export const rulesFor = (features: readonly WriteRules[], type: RecordName) =>
-  features.flatMap((feature) => feature.records?.[type] ?? []) as RecordRules<RecordName>[];
+  features.map((feature) => feature.records?.[type]).filter(Boolean) as RecordRules<RecordName>[];

@@ -106,7 +106,8 @@ export class Write {
     const { type, id, before } = entry;
     const fields = await this.validFields(entry, given);
     const stamps = entry.after ?? before ?? this.newRow(type, id);
-    const row = { ...stamps, ...fields, ...set } as AnyRow;
+    // Several times quicker than spreading, which tells in a large import.
+    const row = Object.assign({}, stamps, fields, set) as AnyRow;
     await this.inheritEntity(type, row);
     if (before && homeOf(type, before) !== homeOf(type, row)) {
       const message = `This ${typeOf(type).label} cannot be moved to another entity.`;

@@ -86,6 +86,15 @@ test('history gives old and new values, newest first', async () => {
   expect(deleted.changes).toContainEqual({ field: 'title', from: 'CEO', to: null });
 });
 
+test('a large reply is compressed', async () => {
+  const owner = await server.signUp();
+  const { id: entityId } = await owner.create('/entities', { name: 'Labs' });
+  const notes = 'Agreed. '.repeat(2_000).trim();
+  await owner.create('/members', { entityId, name: 'Founder A', notes });
+  const { headers, body } = await owner.get(`/entities/${entityId}/records`);
+  expect([headers['content-encoding'], body.members[0].notes]).toEqual(['gzip', notes]);
+});
+
 test('older history comes a page at a time', async () => {
   const owner = await server.signUp();
   const { id: entityId } = await owner.create('/entities', { name: 'Labs' });

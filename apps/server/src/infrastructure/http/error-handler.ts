@@ -6,7 +6,7 @@ import { Problem } from './problem';
 type Failure = Error & { code?: unknown; statusCode?: number };
 
 // SQLite's, Node's and PostgreSQL's codes, in that order.
-const OUT_OF_SPACE = /^(SQLITE_FULL|ENOSPC|EDQUOT|EFBIG|53100)$/;
+const OUT_OF_SPACE = /^(SQLITE_(FULL|IOERR_WRITE)|ENOSPC|EDQUOT|EFBIG|53100)$/;
 const OUT_OF_REACH =
   /^(SQLITE_(BUSY|IOERR|CANTOPEN).*|ECONN.*|EPIPE|ETIMEDOUT|EAI_AGAIN|E(HOST|NET)UNREACH|ENOTFOUND|08...|53300|57P0.)$/;
 // `pg` gives these no code.
@@ -22,7 +22,7 @@ function toProblem(error: Failure, request: FastifyRequest): Problem {
     return new Problem(error.statusCode, 'invalid', error.message);
   }
   if (OUT_OF_SPACE.test(String(error.code))) {
-    return new Problem(507, 'disk_full', "The server's disk is full, so nothing was saved.");
+    return new Problem(507, 'disk_full', "The server's disk has no room, so nothing was saved.");
   }
   if (OUT_OF_REACH.test(String(error.code)) || CONNECTION_LOST.test(error.message)) {
     const detail = 'The server cannot use its database or storage just now. Try again shortly.';
@@ -38,10 +38,16 @@ export function describeFailure(error: unknown) {
   return { name: error.name, code: (error as Failure).code, frames };
 }
 
+/** Left half read, as by a failed upload, it would block the next request on the connection. */
+function discardUnreadBody({ raw }: FastifyRequest) {
+  if (!raw.readableEnded) raw.removeAllListeners('readable').on('data', () => {});
+}
+
 export function sendProblem(error: Failure, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, particulars } = toProblem(error, request);
   const { retryAfterSeconds, ...rest } = particulars;
   if (status >= 500) request.log.error({ failure: describeFailure(error) }, code);
+  discardUnreadBody(request);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   return reply
