@@ -166,7 +166,7 @@ describe('a batch', () => {
   test('is saved whole or not at all, and says which change failed', async () => {
     const { owner, entityId, grant, records } = await company();
     const before = await records();
-    for (const fields of [{ shares: 'many' }, { memberId: randomUUID() }]) {
+    for (const fields of [{ shares: 'many' }, { memberId: randomUUID() }, { shares: 1001 }]) {
       const changes = [
         creation('members', { entityId, name: 'B' }),
         creation('grants', { ...grant, ...fields }),

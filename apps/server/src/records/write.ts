@@ -116,14 +116,17 @@ export class Write {
     this.replace(entry, row);
   }
 
-  /** Stages a row with no validation. Its version rises once, and only if something differs. */
+  /** Stages a row with no validation. Saving the same values again sets off no follow-up. */
   replace(entry: Entry, row: AnyRow) {
-    const { before } = entry;
-    if (!before) return this.workspace.set(entry, row);
+    const next = entry.before ? this.asEditOf(entry.before, row) : row;
+    this.workspace.set(entry, isDeepStrictEqual(next, entry.after) ? entry.after : next);
+  }
+
+  /** The version rises once in a write, and only if something differs. */
+  private asEditOf(before: AnyRow, row: AnyRow) {
     const { version, updatedAt } = before;
-    const isSame = isDeepStrictEqual({ ...row, version, updatedAt }, before);
-    const edited = { ...row, version: version + 1, updatedAt: this.now.toISOString() };
-    this.workspace.set(entry, isSame ? before : edited);
+    if (isDeepStrictEqual({ ...row, version, updatedAt }, before)) return before;
+    return { ...row, version: version + 1, updatedAt: this.now.toISOString() };
   }
 
   private async validFields({ type, id, after }: Entry, given: Values) {

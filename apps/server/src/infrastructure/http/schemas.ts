@@ -52,4 +52,4 @@ export function named<Schema extends z.ZodType>(id: string, schema: Schema) {
   return schema;
 }
 
-export const noContent = z.undefined().describe('No content');
+export const noContent = z.undefined();
