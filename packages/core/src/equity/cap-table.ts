@@ -7,11 +7,11 @@ import type { OptionPool, ShareClass } from './schemas';
 
 export const SHARE_BASES = ['issued', 'outstanding', 'fullyDiluted'] as const;
 export type ShareBasis = (typeof SHARE_BASES)[number];
-export type ShareCounts = Record<ShareBasis, number>;
+type ShareCounts = Record<ShareBasis, number>;
 
 export type { Holding };
 
-export interface HolderLine extends ShareCounts {
+interface HolderLine extends ShareCounts {
   memberId: string;
   name: string;
   /** Of `issued`, so vested options count. */
@@ -19,7 +19,7 @@ export interface HolderLine extends ShareCounts {
   holdings: Holding[];
 }
 
-export interface ClassLine extends ShareCounts {
+interface ClassLine extends ShareCounts {
   shareClass: ShareClass;
   authorized: number;
   treasury: number;
@@ -125,7 +125,7 @@ export const holdingsOn = memoize((records: EntityRecords, date: IsoDate): Holdi
   return { byMember, total: totals.outstanding };
 });
 
-export interface DelawareShareCounts {
+interface DelawareShareCounts {
   issued: number;
   classes: { name: string; authorized: number; parValue: Decimal | null; issued: number }[];
 }

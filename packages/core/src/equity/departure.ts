@@ -31,7 +31,7 @@ export interface Leaving {
   buyBack: 'retire' | 'treasury' | 'none';
 }
 
-export interface DepartureLine {
+interface DepartureLine {
   account: Account;
   keepsStock: number;
   keepsOptions: number;

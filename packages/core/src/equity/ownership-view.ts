@@ -16,7 +16,7 @@ export interface Stake {
   percent: number;
 }
 
-export interface OwnershipView {
+interface OwnershipView {
   total: number;
   /** Holders, largest first, then the unallocated pool and the SAFEs. */
   stakes: Stake[];

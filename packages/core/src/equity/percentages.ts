@@ -15,7 +15,7 @@ const UNITS_PER_PERCENT = UNITS_IN_ALL / 100;
 // Three owners of 33.33% are equal thirds.
 const LEAST_TOTAL = '99.99';
 
-export interface OwnerPercent {
+interface OwnerPercent {
   memberId: string;
   percent: Decimal;
 }

@@ -4,7 +4,7 @@ import type { EntityRecords } from '../records';
 import { capTable } from './cap-table';
 import type { Safe } from './schemas';
 
-export type SafeStatus = 'future' | 'open' | 'converted' | 'ended';
+type SafeStatus = 'future' | 'open' | 'converted' | 'ended';
 
 export function safeStatus(records: EntityRecords, safe: Safe, date: IsoDate): SafeStatus {
   const grant = indexById(records.grants).get(safe.convertedGrantId ?? '');
@@ -17,7 +17,7 @@ export function safeStatus(records: EntityRecords, safe: Safe, date: IsoDate): S
 export const percentAtCap = (amount: Big.BigSource, postMoneyCap: Big.BigSource) =>
   new Big(amount).times(100).div(postMoneyCap);
 
-export interface SafeEstimate {
+interface SafeEstimate {
   safes: { safe: Safe; percent: number; shares: number }[];
   /** Fully diluted shares with the SAFEs converted. */
   totalShares: number;

@@ -52,7 +52,7 @@ export function roomToExercise(
   return { exercisable: exercisableOn(account, date), vested, strike: adjustedPrice(account) };
 }
 
-export type EventTarget = Pick<
+type EventTarget = Pick<
   ShareEvent,
   'id' | 'grantId' | 'kind' | 'date' | 'memberId' | 'shareClassId' | 'vestedOnly'
 >;

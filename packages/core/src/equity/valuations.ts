@@ -29,7 +29,7 @@ export const valuationHistory = memoize((valuations: readonly Valuation[]) =>
   [...valuations].reverse().sort((a, b) => compareDates(b.date, a.date)),
 );
 
-export interface SharePrice {
+interface SharePrice {
   valuation: Valuation;
   /** Adjusted for splits since the valuation. */
   pricePerShare: Decimal;

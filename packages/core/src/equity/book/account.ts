@@ -70,7 +70,7 @@ function scheduledBy({ grant, departure, ratios }: Account, date: IsoDate): numb
   return ratios.reduce(scaleShares, vestedOn(grant, date, departure?.date));
 }
 
-export const unvestedOn = (account: Account, date: IsoDate) =>
+const unvestedOn = (account: Account, date: IsoDate) =>
   Math.max(0, account.vestingTarget - scheduledBy(account, date));
 
 /** What has vested and will vest, after accelerations, buy-backs, a departure and splits. */

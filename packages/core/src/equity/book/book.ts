@@ -14,7 +14,7 @@ export interface ClassBalance {
   lastChangedBy: string;
 }
 
-export interface PoolBalance {
+interface PoolBalance {
   pool: OptionPool;
   reserved: number;
   granted: number;

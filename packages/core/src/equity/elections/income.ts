@@ -21,7 +21,7 @@ import { pricePaidOf, type Election } from './elections';
 const DAYS_IN_YEAR = 365.25;
 const SHOWN_PLACES = 8;
 
-export interface IncomeFacts {
+interface IncomeFacts {
   shares: number;
   pricePaidPerShare: Big.BigSource;
   fmvAtTransfer: Big.BigSource;
@@ -67,7 +67,7 @@ function valueAtTransfer(records: EntityRecords, election: Election) {
   };
 }
 
-export interface ElectionIncome {
+interface ElectionIncome {
   fmv: Decimal;
   fmvSource: string;
   pricePaid: Decimal;
@@ -109,7 +109,7 @@ function coveredTranches(records: EntityRecords, { grant, transferDate, shares }
   return { covered, undated: left };
 }
 
-export interface IncomeComparison {
+interface IncomeComparison {
   withElection: Big;
   withoutElection: Big;
   working: Working;

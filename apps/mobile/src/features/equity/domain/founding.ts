@@ -25,7 +25,7 @@ export const foundingSchema = termsSchema
     if (repeated >= 0) context.addIssue({ code: 'custom', path, message: t('setUp.sameName') });
   });
 
-export type Founding = z.output<typeof foundingSchema>;
+type Founding = z.output<typeof foundingSchema>;
 
 /** What most new companies of each kind start with. */
 export const usualClass = (records: EntityRecords) =>

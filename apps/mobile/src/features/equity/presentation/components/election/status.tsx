@@ -9,7 +9,7 @@ import { Chip } from '@/components';
 import type { Tone } from '@/infrastructure/theme';
 import { t } from '../../../strings';
 
-export type Clock = ElectionDates & ElectionStatus;
+type Clock = ElectionDates & ElectionStatus;
 
 const CALM_TONES: Partial<Record<ElectionState, Tone>> = {
   open: 'accent',
