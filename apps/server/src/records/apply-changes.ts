@@ -7,7 +7,7 @@ import type { Entry } from './workspace';
 import type { Write } from './write';
 
 /** A `Change` as it arrives: its fields are not yet known to be valid. */
-export interface RequestedChange {
+interface RequestedChange {
   op: 'create' | 'update' | 'delete';
   type: RecordName;
   id: string;

@@ -3,7 +3,7 @@ import type { EntityRecords, Fields, RecordName, Row } from '@entitybook/core/re
 import type { Write } from './write';
 
 /** What a write did to one row. `before` is null for a new row, `after` for a deleted one. */
-export interface Edit<Name extends RecordName = RecordName> {
+interface Edit<Name extends RecordName = RecordName> {
   before: Row<Name> | null;
   after: Row<Name> | null;
 }

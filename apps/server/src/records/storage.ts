@@ -35,7 +35,7 @@ export const jsonOf = (type: RecordName, { shape, data }: Stored) =>
     ? data
     : JSON.stringify(inCurrentShape(type, JSON.parse(data)));
 
-export const rowOf = (type: RecordName, stored: Stored): AnyRow => JSON.parse(jsonOf(type, stored));
+const rowOf = (type: RecordName, stored: Stored): AnyRow => JSON.parse(jsonOf(type, stored));
 
 /** The stored rows of one owner. Every query on a record table goes through here. */
 export class RowStorage {

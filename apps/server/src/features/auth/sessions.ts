@@ -9,7 +9,7 @@ const ACCESS_MINUTES = 15;
 const IDLE_MINUTES = 90 * 24 * 60;
 const FRESH_MINUTES = 10;
 
-export interface Session {
+interface Session {
   id: string;
   ownerId: string;
   /** The owner's revision when the request arrived. */

@@ -5,8 +5,6 @@ import type { Feature } from '../feature';
 import { restRoutes } from './rest-routes';
 import { syncRoutes } from './sync-routes';
 
-export { changeResultSchema, idParams } from './contracts';
-
 const restRouteSets = RECORD_NAMES.map(restRoutes);
 
 export const records: Feature = {

@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 
 /** Each column that holds another row's id, with the table of that row. */
-export type Links = Record<string, string>;
+type Links = Record<string, string>;
 
 /**
  * Creates the table of one record type. Released migrations call this, so what it creates must
