@@ -21,8 +21,8 @@ export class UnreadableFileError extends Error {
 }
 
 /** Text as it is sent: without control characters or half characters, and capped. */
-export const cleanText = (raw: string): CappedText =>
-  capText(raw.replace(/(?![\t\n])[\p{Cc}\p{Cs}]/gu, '').trim());
+export const cleanText = (raw: string, most?: number): CappedText =>
+  capText(raw.replace(/(?![\t\n])[\p{Cc}\p{Cs}]/gu, '').trim(), most);
 
 /** The same for the text of a file, which must say something. */
 export function cleanFileText(raw: string): CappedText {

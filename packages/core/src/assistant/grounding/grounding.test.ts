@@ -37,7 +37,8 @@ it('carries the figures that core computed', () => {
   expect(text).toContain('through other entities: 75%');
   expect(text).toContain('days left to day 30: 4; day 30: Jan 10, 2027; last timely day: Jan 11');
   expect(text).toMatch(/Open deadlines.*\n- Jan 10, 2027: .*83\(b\)/);
-  expect(text).toMatch(/## Tax year 2026: .*\n- Q4.*\$4,000/);
+  expect(text).toContain('income $40,000; rate 25%; paid $6,000; owed $4,000');
+  expect(text).toContain('## Tax year 2026: Delaware franchise tax');
   expect(text).toContain('par $0.000000001');
 });
 

@@ -10,6 +10,9 @@ import { startTextConversation } from '../../data/conversations';
 import { allDocuments } from '../../domain/ground';
 import { t } from '../../strings';
 
+/** A little past the cap, so that the conversation can still tell that its text was cut. */
+const KEPT_CHARACTERS = AI_LIMITS.textCharacters + 1_000;
+
 const groundSchema = z.discriminatedUnion('groundType', [
   z.object({ groundType: z.literal('entity'), entityId: field.id() }),
   z.object({ groundType: z.literal('document'), documentId: field.id() }),
@@ -18,8 +21,8 @@ const groundSchema = z.discriminatedUnion('groundType', [
     text: z
       .string()
       .default('')
-      .transform((pasted) => cleanText(pasted).text)
-      .pipe(field.text(AI_LIMITS.textCharacters)),
+      .transform((pasted) => cleanText(pasted, KEPT_CHARACTERS).text)
+      .pipe(field.text(KEPT_CHARACTERS)),
   }),
 ]);
 
