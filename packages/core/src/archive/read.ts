@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import { ARCHIVE_FORMAT, ARCHIVE_VERSION, packedArchiveSchema, type PackedArchive } from './schema';
 
-export class ArchiveError extends Error {}
-
 const headerSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), formatVersion: z.int() });
 
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new ArchiveError('The archive is damaged: archive.json is not valid JSON.');
+    throw new Error('The archive is damaged: archive.json is not valid JSON.');
   }
 }
 
@@ -17,14 +15,12 @@ function parseJson(text: string): unknown {
 export function readPackedArchive(text: string): PackedArchive {
   const json = parseJson(text);
   const header = headerSchema.safeParse(json).data;
-  if (!header) throw new ArchiveError('This zip is not an Entity Book export.');
+  if (!header) throw new Error('This zip is not an Entity Book export.');
   if (header.formatVersion > ARCHIVE_VERSION) {
-    throw new ArchiveError(
-      'A newer version of Entity Book made this archive. Update the app first.',
-    );
+    throw new Error('A newer version of Entity Book made this archive. Update the app first.');
   }
   const { data, error } = packedArchiveSchema.safeParse(json);
   if (data) return data;
   const { path, message } = error.issues[0]!;
-  throw new ArchiveError(`The archive is damaged at ${z.core.toDotPath(path)}: ${message}`);
+  throw new Error(`The archive is damaged at ${z.core.toDotPath(path)}: ${message}`);
 }

@@ -7,8 +7,6 @@ export const MIME_TYPES: Record<DocumentFormat, string> = {
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
 };
 
-export class UnsupportedFileError extends Error {}
-
 /** Readers accept a PDF whose header follows up to this many other bytes. */
 const PDF_HEADER_WINDOW = 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -24,10 +22,10 @@ async function isWordPackage(bytes: Uint8Array) {
 
 /** What a file is, by its content. The name is used only to word a refusal. */
 export async function detectFormat(name: string, bytes: Uint8Array): Promise<DocumentFormat> {
-  if (bytes.length === 0) throw new UnsupportedFileError(`${name} is empty.`);
+  if (bytes.length === 0) throw new Error(`${name} is empty.`);
   const start = String.fromCharCode(...bytes.subarray(0, PDF_HEADER_WINDOW));
   if (start.startsWith(OLD_OFFICE_SIGNATURE)) {
-    throw new UnsupportedFileError(
+    throw new Error(
       `${name} is an older or password-protected Office file. Save it as a PDF, or as a DOCX without a password.`,
     );
   }
@@ -36,7 +34,7 @@ export async function detectFormat(name: string, bytes: Uint8Array): Promise<Doc
   } else if (/%PDF-\d/.test(start)) {
     return 'pdf';
   }
-  throw new UnsupportedFileError(
+  throw new Error(
     `${name} is not a PDF or DOCX file, or it is damaged. Save it as one and try again.`,
   );
 }
