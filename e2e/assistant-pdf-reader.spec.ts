@@ -61,8 +61,16 @@ test('stops at the first page past the cap', async ({ page }) => {
   expect(text).not.toContain('Clause 220.');
 });
 
-test('finds no text in a scan', async ({ page }) => {
-  expect((await read(page, fixture('scanned.pdf'))).text.trim()).toBe('');
+for (const name of ['scanned.pdf', 'scanned-stamped.pdf']) {
+  test(`names ${name} as a scan`, async ({ page }) => {
+    expect(await read(page, fixture(name))).toEqual({ failure: 'scanned' });
+  });
+}
+
+test('reads a very short page, and marks the scanned page after it', async ({ page }) => {
+  expect(await read(page, fixture('partly-scanned.pdf'))).toEqual({
+    text: 'The signed page follows.\n\n[Page 2 has no readable text]',
+  });
 });
 
 test('names a password', async ({ page }) => {

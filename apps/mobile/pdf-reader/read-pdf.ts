@@ -1,8 +1,18 @@
 import { AI_LIMITS } from '@entitybook/core/assistant';
-import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  getDocument,
+  OPS,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Sets globalThis.pdfjsWorker, so that pdf.js fetches no worker script.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import type { ReaderReply } from '../src/infrastructure/pdf-text/protocol';
+
+/** A scan often carries a line of real text: a page number, or an e-signature service's stamp. */
+const LONGEST_STAMP = 120;
+const PICTURE_OPERATIONS: number[] = [OPS.paintImageXObject, OPS.paintImageMaskXObject];
 
 interface Piece {
   text: string;
@@ -55,20 +65,40 @@ async function readPage(page: PDFPageProxy): Promise<string> {
   return pieces.map(({ text, endsLine }) => (endsLine ? `${text}\n` : text)).join('') + unlabelled;
 }
 
+async function showsPicture(page: PDFPageProxy) {
+  const { fnArray } = await page.getOperatorList();
+  return fnArray.some((operation) => PICTURE_OPERATIONS.includes(operation));
+}
+
+async function readPages(pdf: PDFDocumentProxy): Promise<ReaderReply> {
+  const pages: string[] = [];
+  let length = 0;
+  while (pages.length < pdf.numPages && length <= AI_LIMITS.textCharacters) {
+    const text = await readPage(await pdf.getPage(pages.length + 1));
+    pages.push(text.trim());
+    length += text.trim().length;
+  }
+
+  const hasOnlyStamps = pages.every((text) => text.length <= LONGEST_STAMP);
+  if (length === 0 || (hasOnlyStamps && (await showsPicture(await pdf.getPage(1))))) {
+    return { failure: 'scanned' };
+  }
+  // A scanned exhibit among typed pages must not pass for a page that says nothing.
+  const texts = pages.map((text, index) => text || `[Page ${index + 1} has no readable text]`);
+  return { text: texts.join('\n\n') };
+}
+
 export async function readPdf(data: Uint8Array): Promise<ReaderReply> {
   try {
     const pdf = await getDocument({
       data,
       useWorkerFetch: false,
       useWasm: false,
+      isOffscreenCanvasSupported: false,
       disableFontFace: true,
       verbosity: VerbosityLevel.ERRORS,
     }).promise;
-    let text = '';
-    for (let page = 1; page <= pdf.numPages && text.length <= AI_LIMITS.textCharacters; page++) {
-      text += `${await readPage(await pdf.getPage(page))}\n\n`;
-    }
-    return { text };
+    return await readPages(pdf);
   } catch (error) {
     return { failure: (error as Error).name === 'PasswordException' ? 'password' : 'broken' };
   }
