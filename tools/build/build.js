@@ -14,11 +14,11 @@ export const buildWeb = () =>
     runNode([binOf('expo'), 'export', '--platform', 'web', '--output-dir', output], {
       cwd: APP,
       // The web build calls the server that serves it, whatever address the phone builds are given.
-      env: { ...EXPO_ENV, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
+      env: { ...EXPO_ENV, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: undefined },
     });
   });
 
-const buildServer = () =>
+export const buildServer = () =>
   buildIfStale('server', ['apps/server/src'], async (output) => {
     const esbuild = await import('esbuild');
     const manifest = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
@@ -30,6 +30,8 @@ const buildServer = () =>
       splitting: true,
       platform: 'node',
       format: 'esm',
+      // A CommonJS package that is split off by `import()` loses its named exports.
+      mainFields: ['module', 'main'],
       target: 'node20',
       // The root package depends only on native modules, which cannot be bundled.
       external: Object.keys(manifest.dependencies),

@@ -38,7 +38,7 @@ const expo = spawn(
   [binOf('expo'), 'start', ...expoArgs, ...args.filter((arg) => arg !== '--phone')],
   {
     cwd: APP,
-    env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_API_URL: `http://${host}:${port}` },
+    env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}` },
     stdio: 'inherit',
   },
 );
