@@ -91,3 +91,8 @@ export async function uploadDocument(api, vaultKey, { bytes, ...details }) {
     wrappedFileKey: seal(vaultKey, key, `file-key:${id}`),
   });
 }
+
+export async function unlockVault(api, passphrase) {
+  const profile = await api.get('/profile');
+  return unseal(wrappingKeyOf(profile, passphrase), profile.wrappedVaultKey, 'vault-key');
+}
