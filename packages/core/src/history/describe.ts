@@ -20,6 +20,11 @@ export interface DescribedEntry {
 /** Keys and cipher material say nothing to a reader. */
 const HIDDEN_FIELDS = ['iv', 'wrappedFileKey', 'mime', 'ruleKey', 'sizeBytes'];
 
+function valueIn({ changes }: HistoryEntry, name: string) {
+  const change = changes.find(({ field }) => field === name);
+  return change?.to ?? change?.from;
+}
+
 /** Plain percentages are stored as grants and cancellations of units that are never shown. */
 function asPercentage(entry: HistoryEntry, context: ValueContext): DescribedEntry | null {
   const units = context.records.shareClasses.find((shareClass) => shareClass.isPercentage);
@@ -27,15 +32,13 @@ function asPercentage(entry: HistoryEntry, context: ValueContext): DescribedEntr
   if (entry.recordId === units.id)
     return { kind: 'ownership', title: 'by percentage', changes: [] };
   if (entry.type !== 'grants' && entry.type !== 'shareEvents') return null;
-  const valueOf = (name: string) => {
-    const change = entry.changes.find(({ field }) => field === name);
-    return change?.to ?? change?.from;
-  };
+
   const isGrant = entry.type === 'grants';
-  const shares = valueOf('shares');
-  if (typeof shares !== 'number' || (isGrant && valueOf('shareClassId') !== units.id)) return null;
+  const shares = valueIn(entry, 'shares');
+  if (typeof shares !== 'number' || (isGrant && valueIn(entry, 'shareClassId') !== units.id))
+    return null;
   const [holder, date] = ['memberId', isGrant ? 'grantDate' : 'date'].map((name) =>
-    describeValue(valueOf(name), name, context),
+    describeValue(valueIn(entry, name), name, context),
   );
   return {
     kind: isGrant ? 'ownership share' : 'reduction in ownership',
@@ -51,10 +54,11 @@ export function describeEntry(
   portfolio: Portfolio,
 ): DescribedEntry {
   const context = { portfolio, records, type: entry.type };
+  const holder = valueIn(entry, 'memberId');
   return (
     asPercentage(entry, context) ?? {
       kind: recordTypes[entry.type].label,
-      title: entry.title,
+      title: holder ? `${describeValue(holder, 'memberId', context)}: ${entry.title}` : entry.title,
       changes: entry.changes
         .filter(({ field }) => !HIDDEN_FIELDS.includes(field))
         .map(({ field, from, to }) => ({

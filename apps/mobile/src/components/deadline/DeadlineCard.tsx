@@ -12,8 +12,8 @@ import { useDeadlineLook } from './useDeadlineLook';
 const WIDTH = 224;
 const MOST_GROWTH = 1.25;
 
-/** A deadline in a `Strip`. */
-export function DeadlineCard({ deadline }: { deadline: Deadline }) {
+/** A deadline in a `Strip` or, when it is `alone`, across the page. */
+export function DeadlineCard({ deadline, alone }: { deadline: Deadline; alone?: boolean }) {
   const { tone, countdown, whose, amount } = useDeadlineLook(deadline);
   const width = WIDTH * Math.min(useWindowDimensions().fontScale, MOST_GROWTH);
   const isRed = tone === 'danger';
@@ -21,7 +21,7 @@ export function DeadlineCard({ deadline }: { deadline: Deadline }) {
     <Card
       tone={isRed ? tone : undefined}
       onPress={() => open(deadline.link)}
-      style={[styles.card, { width }]}
+      style={[styles.card, !alone && { width }]}
       testID="due-soon-card"
     >
       <Chip label={countdown} tone={tone} icon={isRed ? 'alert-circle' : 'time'} />

@@ -44,20 +44,26 @@ export function DeadlineRow({
   deadline: Deadline;
   withinEntity?: boolean;
 }) {
-  const { tone, urgency, countdown, whose, amount } = useDeadlineLook(deadline);
-  const meta = [withinEntity ? null : whose, deadline.detail].filter(Boolean).join(' · ');
+  const { tone, urgency, countdown, whose, amount, extension } = useDeadlineLook(deadline);
+
   return (
     <Touchable onPress={() => open(deadline.link)} style={styles.row} testID="deadline-row">
       <DateTile date={deadline.date} tone={tone} />
       <Column gap="xs" grow>
         <Column gap="none">
           <Text variant="strong">{deadline.title}</Text>
-          {meta !== '' && <Text variant="meta">{meta}</Text>}
+          {!withinEntity && (
+            <Text variant="meta" tone="plain">
+              {whose}
+            </Text>
+          )}
+          {deadline.detail && <Text variant="meta">{deadline.detail}</Text>}
         </Column>
-        {(urgency !== 'later' || amount) && (
+        {(urgency !== 'later' || amount || extension) && (
           <Inline wrap>
             {amount && <Text variant="label">{amount}</Text>}
             {urgency !== 'later' && <Chip label={countdown} tone={tone} />}
+            {extension && <Text variant="meta">{extension}</Text>}
           </Inline>
         )}
       </Column>

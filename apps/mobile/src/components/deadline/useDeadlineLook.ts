@@ -17,14 +17,18 @@ export function useDeadlineLook(deadline: Deadline) {
   const today = useToday();
   const urgency = urgencyOf(deadline, today);
   const daysLeft = daysBetween(today, deadline.date);
+  const lastDay = deadline.lastTimelyDay ?? deadline.date;
+  const onTimeUntil = t('grace', { date: formatDate(lastDay) });
   const countdown =
     urgency === 'grace'
-      ? t('grace', { date: formatDate(deadline.lastTimelyDay ?? deadline.date) })
+      ? onTimeUntil
       : t(urgency === 'overdue' ? 'overdue' : 'daysLeft', { count: Math.abs(daysLeft) });
   return {
     urgency,
     countdown,
     tone: TONES[urgency],
+    /** Where a weekend or holiday gives more time than the countdown says. */
+    extension: daysLeft >= 0 && lastDay > deadline.date ? onTimeUntil : null,
     whose: useEntityRecords(deadline.entityId)?.entity.name ?? t('mine'),
     amount: deadline.amount === undefined ? null : formatMoney(deadline.amount),
   };

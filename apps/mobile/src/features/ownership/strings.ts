@@ -38,6 +38,7 @@ export const t = defineStrings('ownership', {
     you: 'You',
     yourEntity: 'Your entity',
     more: { one: '1 more holder', other: '%{count} more holders' },
+    basis: 'Of outstanding shares today, so without options or SAFEs.',
     myShare: 'Your share, looking through',
     noneHelp: 'Who owns it decides how it is taxed, and draws your ownership chart.',
     enterPercentages: 'Enter owners',

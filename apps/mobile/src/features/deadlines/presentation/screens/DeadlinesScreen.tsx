@@ -1,7 +1,7 @@
 import type { Deadline } from '@entitybook/core/deadlines';
 import {
   EmptyState,
-  IconButton,
+  Button,
   Inline,
   NotAdvice,
   Notice,
@@ -36,16 +36,7 @@ export function DeadlinesScreen() {
     exportError,
   } = useDeadlineList();
   return (
-    <Screen
-      large
-      title={t('title')}
-      subtitle={summary}
-      actions={
-        hasDates && (
-          <IconButton icon="share-outline" label={t('calendar')} onPress={exportCalendar} />
-        )
-      }
-    >
+    <Screen large title={t('title')} subtitle={summary}>
       <PageList
         items={items}
         keyOf={(item) => (typeof item === 'string' ? item : item.id)}
@@ -58,6 +49,13 @@ export function DeadlinesScreen() {
               <Inline wrap style={{ rowGap: 0 }}>
                 <PickerChip label={t('filter.entity')} {...entityFilter} />
                 <PickerChip label={t('filter.kind')} {...kindFilter} />
+                <Button
+                  variant="ghost"
+                  compact
+                  icon="share-outline"
+                  label={t('calendar')}
+                  onPress={exportCalendar}
+                />
               </Inline>
             </>
           )

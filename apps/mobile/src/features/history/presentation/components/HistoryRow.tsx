@@ -41,17 +41,22 @@ function showChanges(title: string, meta: string, changes: DescribedChange[], is
 /** One change in short. A tap shows all its values in full. */
 export function HistoryRow({ entry, records }: { entry: HistoryEntry; records: EntityRecords }) {
   const { kind, title, changes } = describeEntry(entry, records, usePortfolio());
-  const meta = `${t(`action.${entry.action}`, { kind })} · ${whenOf(entry)}`;
+  const action = t(`action.${entry.action}`, { kind });
+  const when = whenOf(entry);
   const isUpdate = entry.action === 'updated';
   const listed = isUpdate ? changes : [];
   return (
     <Row
       {...LOOKS[entry.action]}
-      title={title}
-      meta={meta}
-      onPress={changes.length > 0 ? () => showChanges(title, meta, changes, isUpdate) : undefined}
+      title={action}
+      onPress={
+        changes.length > 0
+          ? () => showChanges(action, `${title} · ${when}`, changes, isUpdate)
+          : undefined
+      }
       testID="history-entry"
     >
+      <Text variant="label">{title}</Text>
       {listed.slice(0, MOST_CHANGES_IN_ROW).map((change) => (
         <Text
           key={change.label}
@@ -63,6 +68,7 @@ export function HistoryRow({ entry, records }: { entry: HistoryEntry; records: E
       {listed.length > MOST_CHANGES_IN_ROW && (
         <Text variant="meta">{t('more', { count: listed.length - MOST_CHANGES_IN_ROW })}</Text>
       )}
+      <Text variant="meta">{when}</Text>
     </Row>
   );
 }

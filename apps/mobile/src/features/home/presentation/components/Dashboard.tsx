@@ -26,6 +26,8 @@ function DueSoon({ feed }: { feed: readonly Deadline[] }) {
           title={t('dueSoon.none', { days: DUE_SOON_DAYS })}
           meta={next && t('dueSoon.next', { title: next.title, date: formatDate(next.date) })}
         />
+      ) : due.length === 1 ? (
+        <DeadlineCard deadline={due[0]!} alone />
       ) : (
         <Strip>
           {due.slice(0, MOST_CARDS).map((deadline) => (

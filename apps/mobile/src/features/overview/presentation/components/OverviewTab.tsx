@@ -14,7 +14,7 @@ import { t } from '../../strings';
 import { FactsSection } from './FactsSection';
 import { MissingSection } from './MissingSection';
 import { NamesSection } from './NamesSection';
-import { NextDeadlines } from './NextDeadlines';
+import { NextDeadlines, PressingDeadline } from './NextDeadlines';
 import { RegistrationsSection } from './RegistrationsSection';
 import { TaxPosition } from './TaxPosition';
 import { Warnings } from './Warnings';
@@ -25,6 +25,7 @@ function OverviewTab({ records, header }: EntityTabProps) {
     <Page>
       {header}
       <Warnings records={records} />
+      <PressingDeadline entityId={id} />
       <FactsSection records={records} />
       <NextDeadlines entityId={id} />
       <OwnersSection records={records} />

@@ -106,7 +106,10 @@ export function OwnersSection({ records }: { records: EntityRecords }) {
   return (
     <Section title={t('owners.title')} action={hasOwners ? action : undefined}>
       {hasOwners ? (
-        <OwnerList records={records} />
+        <>
+          <OwnerList records={records} />
+          {!usesPercentages(records) && <Text variant="meta">{t('owners.basis')}</Text>}
+        </>
       ) : (
         <Card>
           <Text tone="muted">{t('owners.noneHelp')}</Text>
