@@ -1,6 +1,7 @@
 export type { LedgerEntry, LedgerKind } from './book/book';
 export { memberName } from './book/book';
-export { priceOf } from './book/grant-steps';
+export { priceOf, windowEndOf } from './book/grant-steps';
+export { scalePrice, scaleShares } from './book/ratios';
 export * from './cap-table';
 export * from './check';
 export * from './deadlines';
