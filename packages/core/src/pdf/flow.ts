@@ -1,4 +1,15 @@
-import { PageSizes, type PDFDocument, type PDFPage, type RGB } from '@cantoo/pdf-lib';
+import {
+  beginText,
+  endText,
+  moveText,
+  PageSizes,
+  setFillingColor,
+  setFontAndSize,
+  showText,
+  type PDFDocument,
+  type PDFPage,
+  type RGB,
+} from '@cantoo/pdf-lib';
 import { COLORS, lineHeight, type TextStyle, type Typesetter } from './typesetter';
 
 export const MARGIN = 54;
@@ -49,12 +60,15 @@ export class Flow {
     // Setting a font adds an entry to the page, so it is done only when the font changes.
     const font = this.type.fonts[style.weight];
     if (this.page.getFont()[0] !== font) this.page.setFont(font);
-    this.page.drawText(line, {
-      x: MARGIN + x - (align === 'right' ? this.type.width(line, style) : 0),
-      y: this.y - style.size * 1.05,
-      size: style.size,
-      color: style.color,
-    });
+    const left = MARGIN + x - (align === 'right' ? this.type.width(line, style) : 0);
+    this.page.pushOperators(
+      beginText(),
+      setFillingColor(style.color),
+      setFontAndSize(this.page.getFont()[1], style.size),
+      moveText(left, this.y - style.size * 1.05),
+      showText(this.type.encode(line, style)),
+      endText(),
+    );
   }
 
   write(text: string, style: TextStyle) {

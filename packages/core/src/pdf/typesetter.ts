@@ -1,5 +1,5 @@
 import fontkit from '@cantoo/fontkit';
-import { rgb, type PDFDocument, type PDFFont, type RGB } from '@cantoo/pdf-lib';
+import { PDFHexString, rgb, type PDFDocument, type PDFFont, type RGB } from '@cantoo/pdf-lib';
 import type { PdfFonts } from './document';
 
 export const COLORS = {
@@ -20,6 +20,8 @@ export const lineHeight = (style: TextStyle) => style.size * 1.4;
 
 const INVISIBLE = /[\p{Cc}\p{Cf}\ufe00-\ufe0f]/u;
 
+const isAscii = (text: string) => !/[^ -~]/.test(text);
+
 const codeOf = (character: string) =>
   `[U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}]`;
 
@@ -28,6 +30,8 @@ export class Typesetter {
   readonly missingCharacters = new Set<string>();
   private readonly printable: Set<number>;
   private readonly widths = { regular: new Map<string, number>(), bold: new Map<string, number>() };
+
+  private readonly glyphs = { regular: new Map<string, string>(), bold: new Map<string, string>() };
 
   private constructor(readonly fonts: Record<keyof PdfFonts, PDFFont>) {
     this.printable = new Set(fonts.regular.getCharacterSet());
@@ -53,6 +57,19 @@ export class Typesetter {
       width += known.get(character)!;
     }
     return width * size;
+  }
+
+  /** Shaping each cell would take most of a long table's time, and ASCII needs none. */
+  encode(line: string, { weight }: TextStyle): PDFHexString {
+    const font = this.fonts[weight];
+    if (!isAscii(line)) return font.encodeText(line);
+    const known = this.glyphs[weight];
+    let codes = '';
+    for (const character of line) {
+      if (!known.has(character)) known.set(character, font.encodeText(character).asString());
+      codes += known.get(character)!;
+    }
+    return PDFHexString.of(codes);
   }
 
   /** Breaks at line ends and spaces, and inside a word only when it is longer than a line. */
@@ -82,6 +99,7 @@ export class Typesetter {
   }
 
   private inPrint(word: string): string {
+    if (isAscii(word)) return word;
     const characters = Array.from(word.normalize('NFC'), (character) => {
       if (INVISIBLE.test(character)) return '';
       if (this.printable.has(character.codePointAt(0)!)) return character;

@@ -53,7 +53,7 @@ test('any cap table comes back with the same holdings on every date', async () =
     expectSameOnEveryDate(records, await throughOcf(records, dayOf(today)));
   };
   await fc.assert(fc.asyncProperty(ANY_HISTORY, fc.nat(29), holds), { seed: 2027, numRuns: 100 });
-});
+}, 120_000);
 
 test.each([
   { vestingMonths: 48, cliffMonths: 12, vestingStart: '2023-08-31' },

@@ -76,13 +76,15 @@ export function layOut(
   const matched = matchHeadings(headings, fields);
   const chosen = new Set(Object.values(corrections));
   const columns = Array.from({ length: width }, (_, index) => {
-    const guess = matched[index] ?? null;
+    const sample = String(body.find((row) => isFilled(row.cells[index]))?.cells[index] ?? '');
+    const field = fields.find(({ key }) => key === matched[index]);
+    const guess = field && !field.notLike?.test(sample) ? field.key : null;
     const corrected = corrections[index];
     return {
       index,
       heading: String(headings[index] ?? ''),
       key: corrected !== undefined ? corrected : chosen.has(guess) ? null : guess,
-      sample: String(body.find((row) => isFilled(row.cells[index]))?.cells[index] ?? ''),
+      sample,
     };
   }).filter((column) => column.heading || column.sample);
   const used = columns.flatMap(({ key, index }) =>

@@ -114,6 +114,13 @@ describe('files as people save them', () => {
     expect(skipped).toMatchObject([{ line: 3, reason: 'total' }]);
   });
 
+  test('a heading with two meanings is settled by what is under it', async () => {
+    const keysFor = async (row) =>
+      (await preview('grants', `Security,Type\n${row}`)).columns.map(({ key }) => key);
+    expect(await keysFor('Series A,ISO')).toEqual(['shareClass', 'kind']);
+    expect(await keysFor('CS-1,Individual')).toEqual([null, null]);
+  });
+
   test('people: names and addresses in parts', async () => {
     const { values } = await preview(
       'people',

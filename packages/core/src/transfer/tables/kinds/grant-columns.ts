@@ -35,13 +35,14 @@ export const GRANT_COLUMNS = [
   column(
     'shareClass',
     'line',
-    'Share class, Security class, Stock class, Class, Class name, Class of stock, Class of shares, Unit class, Series',
+    'Share class, Security class, Stock class, Class, Class name, Class of stock, Class of shares, Unit class, Series, Security',
+    { notLike: /^[A-Z]+-\d+$/ },
   ),
   column(
     'kind',
     'choice',
     'Kind, Award type, Grant type, Option type, Security type, Equity type, Type',
-    { choices: KINDS },
+    { choices: KINDS, notLike: /^(?:individual|person|entity|institution|business)$/i },
   ),
   column(
     'shares',

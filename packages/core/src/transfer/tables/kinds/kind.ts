@@ -30,6 +30,8 @@ export interface Column {
   choices?: Record<string, string[]>;
   /** The choice that stands in, with a note, for a word that is not known. */
   otherwise?: string;
+  /** A first value like this shows that the heading means something else in that file. */
+  notLike?: RegExp;
   /** Read when a file has it, but left off the template. */
   extra?: true;
 }
