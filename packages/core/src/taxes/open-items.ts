@@ -52,7 +52,7 @@ export const myYears = memoize((portfolio: Portfolio, today: IsoDate): number[] 
   ]);
 });
 
-const planItems = (assessments: Assessment[], today: IsoDate) =>
+export const planItems = (assessments: Assessment[], today: IsoDate) =>
   assessments.flatMap((assessment) =>
     standingOf(assessment, today).dues.map((due): OpenItem => ({
       kind: 'plan',

@@ -23,7 +23,7 @@ import { taxAdjective, taxJurisdictionName } from './names';
 import { entityYears, itemsConcerning, myOpenItems, myYears, planCovering } from './open-items';
 import { entityAssessments, myAssessments, type Assessment } from './plans/assessment';
 import type { EntityPart } from './plans/personal-liability';
-import { standingOf, type Credit } from './plans/standing';
+import { creditLabel, standingOf } from './plans/standing';
 import { FEDERAL } from './schemas';
 
 export interface SummaryLine {
@@ -91,20 +91,12 @@ const lineOf = ({ label, amount, override }: Figure): SummaryLine => ({
   note: override ? 'Your own figure' : undefined,
 });
 
-export function creditLabel(credit: Credit) {
-  if (credit.kind === 'overpayment') return "Last year's overpayment";
-  return credit.kind === 'estimate' ? `Paid on the Q${credit.row.quarter} estimate` : 'Payment';
-}
-
 const rateOf = ({ effectiveRatePct }: EntityPart) =>
   effectiveRatePct ? `${formatPercent(effectiveRatePct)} effective rate` : undefined;
 
 function planSection(assessment: Assessment, today: IsoDate): SummarySection {
   const { jurisdiction, parts, lines, tax, harbor, plan, settlement, notes } = assessment;
-  const { installments, credits, paid, remaining, balance, interest } = standingOf(
-    assessment,
-    today,
-  );
+  const { installments, credits, paid, totals, balance, interest } = standingOf(assessment, today);
   return {
     heading: `${taxJurisdictionName(jurisdiction)} income tax`,
     notes,
@@ -124,7 +116,7 @@ function planSection(assessment: Assessment, today: IsoDate): SummarySection {
         note: (credit.kind === 'payment' && credit.row.confirmation) || undefined,
       })),
       { label: 'Paid in all', amount: cents(paid) },
-      { label: 'Installments still to pay', amount: cents(remaining) },
+      { label: 'Installments still to pay', amount: cents(totals.remaining.amount) },
       { ...lineOf(balance), date: settlement.date },
       ...(interest ? [lineOf(interest.figure)] : []),
     ],

@@ -9,6 +9,8 @@ import { DELAWARE } from '../law/states';
 import { franchiseTaxOf, type FranchiseTax } from './franchise-tax';
 import { ruleKeyOf, type RuleDate } from './tax-date';
 
+export const FRANCHISE_TAX_RULE = 'de-franchise';
+
 export const FRANCHISE_TAX_NEEDS: Record<NonNullable<FranchiseTax['needs']>, string> = {
   share_classes: 'Add the share classes to work out the tax',
   gross_assets: "Enter gross assets: the tax may be far below the state's notice",
@@ -39,7 +41,7 @@ const paymentOn = (date: IsoDate, rule: string, source: string = DELAWARE.source
 
 const annualReport = (year: number, title: string) => ({
   ...paymentOn(dayOfMonth(year + 1, DELAWARE.corporationDueMonth, 1), 'March 1 after the year'),
-  ruleKey: ruleKeyOf(year, 'de-franchise'),
+  ruleKey: ruleKeyOf(year, FRANCHISE_TAX_RULE),
   title,
 });
 

@@ -153,3 +153,13 @@ export function explainIncome(source: IncomeSource): Explanation {
     notes: notesIf(profit.lt(0), 'A loss counts only up to your basis, which is not checked here.'),
   };
 }
+
+/** The pass-throughs that could add to my tax for a year, but have no profit entered. */
+export const unplannedPassThroughs = memoize((portfolio: Portfolio, year: number) =>
+  portfolio.entities.flatMap((records) => {
+    const entityYear = yearEndingIn(records, calendarYear(year));
+    const { passesThrough, existed } = taxProfile(records, entityYear);
+    const isUnplanned = passesThrough && existed && !profitOf(inputsFor(records, entityYear));
+    return isUnplanned ? { entity: records.entity, entityYear } : [];
+  }),
+);

@@ -10,7 +10,7 @@ import { incomeOf, incomeSourcesOf, myIncomeSources } from '../income/pass-throu
 import { CORPORATE_ESTIMATES } from '../law/federal';
 import type { PlanKey } from '../links';
 import { FEDERAL, type TaxEstimate, type TaxPayment } from '../schemas';
-import { corporateLiability } from './corporate-liability';
+import { corporateLiability, hasCaliforniaRates } from './corporate-liability';
 import type { Liability, PlanContext } from './liability';
 import { personalLiability, type EntityPart } from './personal-liability';
 import { scheduleOf, type Payer, type Schedule } from './schedule';
@@ -70,11 +70,10 @@ function assess(rows: PayerRows, context: PlanContext, payer: Payer, liability: 
 
 /** Tax that follows from the entity's profit or registration, with no plan made for it. */
 function impliedJurisdictions(records: EntityRecords, year: number, hasIncome: boolean) {
-  const { period, classification, passesThrough, existed } = taxProfile(records, year);
-  const isCorporation = classification === 'c_corporation' || classification === 's_corporation';
+  const { period, passesThrough, existed } = taxProfile(records, year);
   const firstDue = fifteenthOfMonth(period.start, CORPORATE_ESTIMATES.dueMonths[0]!).date;
   const owesCalifornia =
-    isCorporation &&
+    hasCaliforniaRates(records, year) &&
     existed &&
     (hasIncome || tracksDate(records.entity, firstDue)) &&
     registeredStates(records, period.start, period.end).includes('CA');
@@ -91,8 +90,7 @@ const assessEntity = memoize(
     const payer: Payer = { kind: 'corporation', period, form, formed: entity.formationDate };
     const implied = impliedJurisdictions(records, year, hasIncome);
     // A plan made while it was a corporation must not tax a pass-through's profit a second time.
-    const applies = (jurisdiction: string) =>
-      !passesThrough || (jurisdiction !== FEDERAL && (jurisdiction !== 'CA' || form === '1120-S'));
+    const applies = (jurisdiction: string) => !passesThrough || jurisdiction !== FEDERAL;
     return jurisdictionsIn(records, year, implied)
       .filter(applies)
       .map((jurisdiction) => {

@@ -26,6 +26,10 @@ export const registeredOn = (records: EntityRecords, state: string): IsoDate | n
     .sort()
     .at(0) ?? null;
 
+/** Other entities that pay California income tax do so at a rate that the user gives. */
+export const hasCaliforniaRates = (records: EntityRecords, year: number) =>
+  ['c_corporation', 's_corporation'].includes(taxProfile(records, year).classification);
+
 function californiaLiability(context: PlanContext, records: EntityRecords, income: Figure) {
   const { period, classification } = taxProfile(records, context.year);
   const firstYear = (registeredOn(records, 'CA') ?? '') >= period.start;
@@ -95,7 +99,8 @@ export function corporateLiability(
       ],
     }),
   );
-  if (context.jurisdiction === 'CA') return californiaLiability(context, records, income);
+  if (context.jurisdiction === 'CA' && hasCaliforniaRates(records, context.year))
+    return californiaLiability(context, records, income);
   const table = context.jurisdiction === FEDERAL ? FEDERAL_YEARS[context.year] : undefined;
   if (!table) return liabilityAtOwnRate(context, income);
   const paces = annualizingMonths('corporation', inputs?.annualizingOption).map((months) => ({

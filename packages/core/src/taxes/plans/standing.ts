@@ -120,6 +120,34 @@ function interestOf(assessment: Assessment, credits: Credit[], today: IsoDate) {
   return { figure, isAssumed };
 }
 
+export function creditLabel(credit: Credit) {
+  if (credit.kind === 'overpayment') return "Last year's overpayment";
+  return credit.kind === 'estimate' ? `Paid on the Q${credit.row.quarter} estimate` : 'Payment';
+}
+
+function totalsOf({ figures, installments }: Assessment, past: Installment[], credits: Credit[]) {
+  const amountOf = (rows: Installment[]) => sumOf(rows.map(({ required }) => required.amount));
+  const stepsOf = (rows: Installment[]) =>
+    rows.map(({ required, due }) =>
+      moneyStep(required.label, required.amount, formatDate(due.date)),
+    );
+  const paid = sumOf(credits.map((credit) => credit.amount));
+  const remaining = atLeastZero(amountOf(installments).minus(paid));
+  return {
+    requiredToDate: figures.amount(null, 'Due so far', amountOf(past), () => ({
+      steps: stepsOf(past),
+    })),
+    paid: figures.amount(null, 'Paid', paid, () => ({
+      steps: credits.map((each) =>
+        moneyStep(creditLabel(each), each.amount, formatDate(each.date)),
+      ),
+    })),
+    remaining: figures.amount(null, 'Remaining', remaining, () => ({
+      steps: [...stepsOf(installments), moneyStep('Paid', paid.neg())],
+    })),
+  };
+}
+
 /** Where a plan stands on a day: what is paid, what is behind and what is still to pay. */
 export const standingOf = memoize((assessment: Assessment, today: IsoDate) => {
   const { installments, tax, plan, settlement, figures, watchedFrom, isClosed } = assessment;
@@ -165,10 +193,9 @@ export const standingOf = memoize((assessment: Assessment, today: IsoDate) => {
     credits,
     installments: rows,
     required,
-    requiredToDate: sumOf(past.map((row) => row.required.amount)),
+    totals: totalsOf(assessment, past, credits),
     paid,
     shortfall: sumOf(past.map((row) => row.unpaid)),
-    remaining: atLeastZero(required.minus(paid)),
     balance,
     overpaid: atLeastZero(left.neg()),
     dues: isClosed || assessment.needsRate ? [] : dues,

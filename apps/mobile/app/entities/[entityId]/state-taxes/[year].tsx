@@ -1,0 +1,1 @@
+export { StateFiguresFormScreen as default } from '@/features/taxes';

@@ -1,0 +1,1 @@
+export { YearFormScreen as default } from '@/features/taxes';

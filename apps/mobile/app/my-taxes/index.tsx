@@ -1,0 +1,1 @@
+export { MyTaxesScreen as default } from '@/features/taxes';

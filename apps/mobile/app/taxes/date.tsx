@@ -1,0 +1,1 @@
+export { TaxDateScreen as default } from '@/features/taxes';

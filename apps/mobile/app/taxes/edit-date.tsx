@@ -1,0 +1,1 @@
+export { TaxDateFormScreen as default } from '@/features/taxes';

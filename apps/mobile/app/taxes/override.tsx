@@ -1,0 +1,1 @@
+export { OverrideFormScreen as default } from '@/features/taxes';

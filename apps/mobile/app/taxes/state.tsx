@@ -1,0 +1,1 @@
+export { StatePlanFormScreen as default } from '@/features/taxes';

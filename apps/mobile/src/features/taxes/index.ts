@@ -1,0 +1,11 @@
+export { EstimateFormScreen } from './presentation/screens/EstimateFormScreen';
+export { MyTaxesScreen } from './presentation/screens/MyTaxesScreen';
+export { OverrideFormScreen } from './presentation/screens/OverrideFormScreen';
+export { PaymentFormScreen } from './presentation/screens/PaymentFormScreen';
+export { PlanScreen } from './presentation/screens/PlanScreen';
+export { StateFiguresFormScreen } from './presentation/screens/StateFiguresFormScreen';
+export { StatePlanFormScreen } from './presentation/screens/StatePlanFormScreen';
+export { TaxDateFormScreen } from './presentation/screens/TaxDateFormScreen';
+export { TaxDateScreen } from './presentation/screens/TaxDateScreen';
+export { YearFormScreen } from './presentation/screens/YearFormScreen';
+export { taxesSection } from './presentation/section';
