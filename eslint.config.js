@@ -81,21 +81,19 @@ export default defineConfig([
   },
   {
     // Jest's mock factories are hoisted above imports, so they have to use `require`.
-    files: [
-      'apps/mobile/**/*.test.{ts,tsx}',
-      'apps/mobile/jest/*.ts',
-      'apps/mobile/**/testing/**/*.{ts,tsx}',
-    ],
+    files: ['apps/mobile/**/*.test.{ts,tsx}', 'apps/mobile/**/testing/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['apps/mobile/jest/**'], languageOptions: { globals: { jest: 'readonly' } } },
   {
     // Playwright's fixtures call a function named `use`, which is not React's.
-    files: ['e2e/**', 'bench/**', 'apps/server/**'],
+    files: ['e2e/**', 'bench/**', 'tools/**', 'apps/server/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   {
     // These guard against Metro's inlining of the environment, which only the app has.
     ignores: ['apps/mobile/{app,src}/**'],
+    languageOptions: { globals: { Buffer: 'readonly' } },
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
 ]);
