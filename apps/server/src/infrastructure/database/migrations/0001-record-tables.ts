@@ -1,8 +1,46 @@
-import { recordTables } from '../../../records/layout';
-
-export const RECORD_TABLES = Object.fromEntries(
-  Object.values(recordTables).map(({ name, columns }) => [
-    name,
-    Object.fromEntries(columns.map((link) => [link.column, recordTables[link.to].name])),
-  ]),
-);
+/** Each record table with its links, after the tables that it links to. Released: never edit it. */
+export const RECORD_TABLES = {
+  entities: {},
+  foreign_qualifications: { entity_id: 'entities' },
+  entity_names: { entity_id: 'entities' },
+  entity_facts: { entity_id: 'entities' },
+  members: { entity_id: 'entities', linked_entity_id: 'entities' },
+  documents: { entity_id: 'entities' },
+  share_classes: { entity_id: 'entities' },
+  authorized_changes: { entity_id: 'entities', share_class_id: 'share_classes' },
+  splits: { entity_id: 'entities', share_class_id: 'share_classes' },
+  option_pools: { entity_id: 'entities', share_class_id: 'share_classes' },
+  pool_changes: { entity_id: 'entities', option_pool_id: 'option_pools' },
+  grants: {
+    entity_id: 'entities',
+    member_id: 'members',
+    share_class_id: 'share_classes',
+    option_pool_id: 'option_pools',
+    election83b_document_id: 'documents',
+  },
+  exercises: { entity_id: 'entities', grant_id: 'grants', election83b_document_id: 'documents' },
+  departures: { entity_id: 'entities', member_id: 'members' },
+  share_events: {
+    entity_id: 'entities',
+    grant_id: 'grants',
+    member_id: 'members',
+    to_member_id: 'members',
+    share_class_id: 'share_classes',
+    to_share_class_id: 'share_classes',
+    departure_id: 'departures',
+  },
+  valuations: { entity_id: 'entities', share_class_id: 'share_classes', document_id: 'documents' },
+  safes: { entity_id: 'entities', member_id: 'members', converted_grant_id: 'grants' },
+  tax_estimates: { entity_id: 'entities' },
+  entity_tax_years: { entity_id: 'entities' },
+  personal_tax_years: {},
+  tax_plans: { entity_id: 'entities' },
+  tax_payments: { entity_id: 'entities' },
+  tax_overrides: { entity_id: 'entities' },
+  filings: { entity_id: 'entities', document_id: 'documents' },
+  minutes: { entity_id: 'entities' },
+  templates: {},
+  conversations: { ground_id_entities: 'entities', ground_id_documents: 'documents' },
+  messages: { conversation_id: 'conversations' },
+  reviews: { document_id: 'documents' },
+};
