@@ -15,7 +15,7 @@ test('check 2: a second entity on the free plan shows the plan screen', async ({
   await api.create('entities', { name: 'Example Holdings LLC' });
   await open('/');
   await expect(page.getByText('Example Holdings LLC')).toBeVisible();
-  await page.getByRole('button', { name: 'Add entity' }).click();
+  await page.getByRole('button', { name: 'Add an entity' }).click();
   await expect(page).toHaveURL(/\/plan/);
   await expect(page.getByRole('heading', { level: 1, name: 'Plan' })).toBeVisible();
   expect(await api.list('entities')).toHaveLength(1);

@@ -1,2 +1,3 @@
 export { DeadlineCard } from './DeadlineCard';
 export { DeadlineRow } from './DeadlineRow';
+export { useDeadlineLook } from './useDeadlineLook';

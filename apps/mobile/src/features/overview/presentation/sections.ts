@@ -1,6 +1,7 @@
 import type { EntitySection } from '@/components';
 import { equitySection } from '@/features/equity';
 import { peopleSection } from '@/features/people';
+import { taxesSection } from '@/features/taxes';
 import { documentsSection } from '@/features/vault';
 import { overviewSection } from './components/OverviewTab';
 
@@ -10,4 +11,5 @@ export const SECTIONS: [EntitySection, ...EntitySection[]] = [
   peopleSection,
   documentsSection,
   equitySection,
+  taxesSection,
 ];
