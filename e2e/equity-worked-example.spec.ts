@@ -124,7 +124,7 @@ test("Labs' cap table is entered through the screens, and shows every figure", a
     await fill({ Shares: '50,000', 'Grant date': '12/11/2026', 'Price per share': '0' });
     await pick('2 years');
     await save();
-    await expect(text('Due Jan 10, 2027 · last timely day Jan 11, 2027')).toBeVisible();
+    await expect(text('Due Jan 10, 2027 Last timely day Jan 11, 2027')).toBeVisible();
     await tap(/83\(b\) for Director.*4 days left/);
     await expect(page.getByTestId('income-with')).toContainText('$2,500');
     await tap('Back');

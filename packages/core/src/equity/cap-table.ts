@@ -149,3 +149,17 @@ const holdersById = memoize(
 /** Undefined for someone who holds nothing that day. */
 export const holderOn = (records: EntityRecords, memberId: string, date: IsoDate) =>
   holdersById(capTable(records, date)).get(memberId);
+
+/** How much of one grant someone holds that day, in all classes together. */
+export function heldOfGrant(
+  records: EntityRecords,
+  memberId: string,
+  grantId: string,
+  date: IsoDate,
+) {
+  const holdings = holderOn(records, memberId, date)?.holdings ?? [];
+  return holdings.reduce(
+    (sum, { account, lot }) => sum + (account.grant.id === grantId ? lot.shares : 0),
+    0,
+  );
+}

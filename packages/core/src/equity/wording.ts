@@ -3,7 +3,7 @@ import { formatMoney, formatNumber, formatPercent, formatPrice, indexById } from
 import type { EntityRecords } from '../records';
 import { memberName, type LedgerEntry } from './book/book';
 import { percentOfUnits, usesPercentages } from './percentages';
-import { kindOf, type GrantKind } from './schemas';
+import { isOptionKind, kindOf, type GrantKind } from './schemas';
 
 export const GRANT_KIND_NAMES: Record<GrantKind, string> = {
   stock: 'Stock',
@@ -24,14 +24,15 @@ export const className = (records: EntityRecords, shareClassId: string) =>
 
 function priceText({ pricePerShare, shares }: LedgerEntry): string | null {
   if (!pricePerShare) return null;
-  return `${formatPrice(pricePerShare)} each, ${formatMoney(new Big(pricePerShare).times(shares))} in all`;
+  const cost = new Big(pricePerShare).times(shares);
+  return cost.eq(0) ? 'no cost' : `${formatMoney(cost)} at ${formatPrice(pricePerShare)}`;
 }
 
 /** A ledger line in plain English. */
 export function describeEntry(records: EntityRecords, entry: LedgerEntry) {
   const who = memberName(records, entry.memberId ?? '');
-  const inClass = className(records, entry.shareClassId ?? '');
   const isPercentage = usesPercentages(records);
+  const inClass = isPercentage ? '' : className(records, entry.shareClassId ?? '');
   const count = isPercentage
     ? formatPercent(percentOfUnits(entry.shares))
     : formatNumber(entry.shares);
@@ -46,7 +47,9 @@ export function describeEntry(records: EntityRecords, entry: LedgerEntry) {
   switch (entry.kind) {
     case 'grant': {
       const verb = grant?.isOpeningBalance ? 'opened with' : 'received';
-      return line(`${who} ${verb} ${count}`, kind, inClass, priceText(entry));
+      const strike = grant && isOptionKind(kindOf(grant)) ? entry.pricePerShare : null;
+      const price = strike ? `${formatPrice(strike)} strike` : priceText(entry);
+      return line(`${who} ${verb} ${count}`, kind, inClass, price);
     }
     case 'exercise':
       return line(`${who} exercised ${count}`, kind, inClass, unvested);

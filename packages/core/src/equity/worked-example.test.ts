@@ -100,7 +100,7 @@ test('the founder who left keeps 14 months, and the rest is bought back at cost'
     ),
   ).toEqual({
     title: 'Bought back 2,833,334 from Founder B',
-    detail: 'Common · $0.00001 each, $28.33 in all · retired',
+    detail: 'Common · $28.33 at $0.00001 · retired',
   });
 });
 

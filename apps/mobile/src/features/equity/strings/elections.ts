@@ -16,7 +16,7 @@ export const electionStrings = {
     count: { one: '1 election', other: '%{count} elections' },
     moreWaiting: { one: '1 more needs attention', other: '%{count} more need attention' },
     due: 'Due %{date}',
-    dueWithGrace: 'Due %{date} · last timely day %{lastDay}',
+    dueWithGrace: 'Due %{date}\nLast timely day %{lastDay}',
     filedOn: 'Filed %{date}',
     transferredOn: 'Transferred %{date}',
     covers: '%{count} unvested %{shares}',

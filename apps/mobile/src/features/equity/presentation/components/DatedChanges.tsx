@@ -1,10 +1,8 @@
 import type { LedgerEntry } from '@entitybook/core/equity';
 import type { EntityRecords } from '@entitybook/core/records';
-import { Button, RowGroup, Section, type Action } from '@/components';
-import { entryLink } from '../../domain/links';
-import { entryKey } from '../../domain/list-items';
+import { Button, Section, type Action } from '@/components';
 import { t } from '../../strings';
-import { EntryRow } from './rows';
+import { EntryGroup } from './rows';
 
 interface DatedChangesProps {
   records: EntityRecords;
@@ -16,18 +14,7 @@ interface DatedChangesProps {
 export function DatedChanges({ records, entries, actions }: DatedChangesProps) {
   return (
     <Section quiet title={t('classForm.changes')}>
-      {entries.length > 0 && (
-        <RowGroup>
-          {entries.map((entry) => (
-            <EntryRow
-              key={entryKey(entry)}
-              records={records}
-              entry={entry}
-              link={entryLink(records, entry)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {entries.length > 0 && <EntryGroup records={records} entries={entries} />}
       {actions.map((action) => (
         <Button key={action.label} variant="secondary" compact {...action} />
       ))}

@@ -6,7 +6,7 @@ import { SPACE } from '@/infrastructure/theme';
 interface SideBySideProps {
   first: ReactNode;
   second: ReactNode;
-  /** An icon button, level with the two inputs. */
+  /** An icon button, level with the two inputs. With one, the first field is the wider. */
   action?: ReactNode;
 }
 
@@ -15,8 +15,8 @@ export function SideBySide({ first, second, action }: SideBySideProps) {
   return (
     <Inline gap="none" style={styles.top}>
       <Inline gap="md" wrap grow style={styles.top}>
-        <View style={styles.half}>{first}</View>
-        <View style={styles.half}>{second}</View>
+        <View style={[styles.half, Boolean(action) && styles.wide]}>{first}</View>
+        <View style={[styles.half, Boolean(action) && styles.narrow]}>{second}</View>
       </Inline>
       {action ? <View style={styles.action}>{action}</View> : null}
     </Inline>
@@ -26,5 +26,7 @@ export function SideBySide({ first, second, action }: SideBySideProps) {
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  wide: { flexBasis: 165 },
+  narrow: { flexBasis: 115 },
   action: { paddingTop: SPACE.xl + SPACE.xs },
 });

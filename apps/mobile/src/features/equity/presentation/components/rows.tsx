@@ -1,6 +1,7 @@
 import { formatDate, formatMoney, formatNumber } from '@entitybook/core/common';
 import {
   describeEntry,
+  heldOfGrant,
   isOptionKind,
   kindOf,
   memberName,
@@ -11,10 +12,11 @@ import {
   type LedgerKind,
 } from '@entitybook/core/equity';
 import type { EntityRecords } from '@entitybook/core/records';
-import { open, Row, Text, type IconName } from '@/components';
+import { open, Row, RowGroup, Text, type IconName } from '@/components';
 import type { Tone } from '@/infrastructure/theme';
 import { grantMeta } from '../../domain/choices';
-import { linkIn } from '../../domain/links';
+import { entryLink, linkIn } from '../../domain/links';
+import { entryKey, isDerived } from '../../domain/list-items';
 import { t } from '../../strings';
 
 export const LEDGER_LOOK: Record<LedgerKind, { icon: IconName; tone: Tone }> = {
@@ -53,12 +55,45 @@ export function EntryRow({ records, entry, link }: EntryRowProps) {
   );
 }
 
+export function EntryGroup({
+  records,
+  entries,
+}: {
+  records: EntityRecords;
+  entries: LedgerEntry[];
+}) {
+  return (
+    <RowGroup>
+      {entries.map((entry) => (
+        <EntryRow
+          key={entryKey(entry)}
+          records={records}
+          entry={entry}
+          link={isDerived(entry) ? undefined : entryLink(records, entry)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 export const grantLook = (grant: Grant) =>
   isOptionKind(kindOf(grant))
     ? ({ icon: 'key-outline', tone: 'violet' } as const)
     : ({ icon: 'ribbon-outline', tone: 'accent' } as const);
 
-export function GrantRow({ records, grant }: { records: EntityRecords; grant: Grant }) {
+export function GrantRow({
+  records,
+  grant,
+  asOf,
+}: {
+  records: EntityRecords;
+  grant: Grant;
+  asOf?: string;
+}) {
+  const held =
+    asOf && grant.grantDate <= asOf
+      ? heldOfGrant(records, grant.memberId, grant.id, asOf)
+      : grant.shares;
   return (
     <Row
       {...grantLook(grant)}
@@ -66,7 +101,9 @@ export function GrantRow({ records, grant }: { records: EntityRecords; grant: Gr
       meta={grantMeta(records, grant)}
       trailing={formatNumber(grant.shares)}
       onPress={() => open(linkIn(records, `grants/${grant.id}`))}
-    />
+    >
+      {held !== grant.shares && <Text variant="meta">{t('holder.holds', { count: held })}</Text>}
+    </Row>
   );
 }
 

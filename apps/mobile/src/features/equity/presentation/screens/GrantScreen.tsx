@@ -34,13 +34,13 @@ import {
 } from '@/components';
 import { useToday } from '@/infrastructure/store';
 import { grantMeta } from '../../domain/choices';
-import { entryLink, equityTabOf, linkIn } from '../../domain/links';
-import { entryKey, isDerived } from '../../domain/list-items';
+import { equityTabOf, linkIn } from '../../domain/links';
+import { isDerived } from '../../domain/list-items';
 import { stringsFor, t } from '../../strings';
 import { ElectionCard } from '../components/election/ElectionCard';
 import { GrantFacts } from '../components/grant/GrantFacts';
 import { VestingCard } from '../components/grant/VestingCard';
-import { EntryRow, grantLook } from '../components/rows';
+import { EntryGroup, grantLook } from '../components/rows';
 import { useGrantActions } from '../hooks/useGrantActions';
 import { GrantForm } from './GrantFormScreen';
 
@@ -74,16 +74,7 @@ function SinceTheGrant({ records, standing }: DetailProps) {
         </Section>
       )}
       <Section title={t('grant.history')}>
-        <RowGroup>
-          {entries.map((entry) => (
-            <EntryRow
-              key={entryKey(entry)}
-              records={records}
-              entry={entry}
-              link={isDerived(entry) ? undefined : entryLink(records, entry)}
-            />
-          ))}
-        </RowGroup>
+        <EntryGroup records={records} entries={entries} />
       </Section>
     </>
   );

@@ -1,18 +1,13 @@
-import {
-  formatDate,
-  formatMoney,
-  formatNumber,
-  formatPercent,
-  groupBy,
-} from '@entitybook/core/common';
+import { formatDate, formatMoney, formatNumber, formatPercent } from '@entitybook/core/common';
 import {
   capTable,
+  heldOfGrant,
   holderOn,
   percentOf,
   valueOfHoldings,
   type Grant,
 } from '@entitybook/core/equity';
-import { sumBy } from 'es-toolkit';
+
 import {
   Button,
   EmptyState,
@@ -43,10 +38,10 @@ function Holder({ records, row: member }: RecordScreenProps<'members'>) {
   const { issued = 0, vested = 0, holdings = [] } = holder ?? {};
   const value = holder && valueOfHoldings(records, holdings, today);
   const percent = formatPercent(percentOf(issued, capTable(records, today).totals.issued));
-  const heldByGrant = groupBy(holdings, ({ account }) => account.grant.id);
+  const heldIds = new Set(holdings.map(({ account }) => account.grant.id));
   const ownGrants = records.grants.filter((grant) => grant.memberId === member.id);
   const grants = records.grants.filter(
-    (grant) => grant.memberId === member.id || heldByGrant.has(grant.id),
+    (grant) => grant.memberId === member.id || heldIds.has(grant.id),
   );
   const departures = records.departures.filter(({ memberId }) => memberId === member.id);
   const canLeave = ownGrants.some(({ grantDate }) =>
@@ -58,7 +53,7 @@ function Holder({ records, row: member }: RecordScreenProps<'members'>) {
     <RowCard
       {...grantLook(grant)}
       title={t('holder.holds', {
-        count: sumBy(heldByGrant.get(grant.id) ?? [], ({ lot }) => lot.shares),
+        count: heldOfGrant(records, member.id, grant.id, today),
       })}
       meta={grantMeta(records, grant)}
       onPress={go(`grants/${grant.id}`)}
@@ -97,7 +92,9 @@ function Holder({ records, row: member }: RecordScreenProps<'members'>) {
                   tone="violet"
                   label={t('holder.value')}
                   value={formatMoney(value)}
-                  caption={t('holder.valueHelp')}
+                  caption={t(
+                    holder.outstanding < issued ? 'holder.netValueHelp' : 'holder.valueHelp',
+                  )}
                 />
               )}
             </StatGrid>

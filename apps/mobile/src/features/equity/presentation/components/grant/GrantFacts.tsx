@@ -70,7 +70,7 @@ export function GrantFacts({ records, grant, standing }: GrantFactsProps) {
           <Fact
             label={t('holder.value')}
             value={formatMoney(value)}
-            detail={t('holder.valueHelp')}
+            detail={t(unexercised > 0 ? 'holder.netValueHelp' : 'holder.valueHelp')}
           />
         )}
         {unexercised > 0 && (

@@ -36,7 +36,7 @@ export function ListRow({ state, item }: { state: CapTableView; item: ListItem }
   return (
     <RowGroup>
       {'stake' in item && <StakeRow state={state} stake={item.stake} />}
-      {'grant' in item && <GrantRow records={records} grant={item.grant} />}
+      {'grant' in item && <GrantRow records={records} grant={item.grant} asOf={state.asOf} />}
       {'entry' in item && (
         <EntryRow
           records={records}

@@ -45,7 +45,6 @@ export function OwnershipCard({ state }: { state: CapTableView }) {
 
   return (
     <Card testID="ownership">
-      {showsCounts && <BasisPicker state={state} />}
       <Donut label={t('ownership.chart', { stakes: inWords })} slices={slices}>
         <Text
           variant={figure.length > LONGEST_LARGE_TOTAL ? 'label' : 'section'}
@@ -57,6 +56,7 @@ export function OwnershipCard({ state }: { state: CapTableView }) {
           {showsCounts ? t(`basis.${basis}`) : t('ownership.owners', { count: stakes.length })}
         </Text>
       </Donut>
+      {showsCounts && <BasisPicker state={state} />}
       {slices.length === 0 && (
         <Text tone="muted" align="center">
           {t('ownership.none')}
