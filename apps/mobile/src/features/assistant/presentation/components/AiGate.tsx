@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Button, EmptyState, goBack, Notice, open, Page, Screen } from '@/components';
 import { useVaultStatus, VaultGate } from '@/features/vault';
 import { useProfile } from '@/infrastructure/store';
 import { t } from '../../strings';
 import { useAiAccess } from '../hooks/useAiAccess';
-import { askConsent } from './ConsentDialog';
+import { ConsentDialog } from './ConsentDialog';
 
 const toSettings = () => ({ label: t('off.settings'), onPress: () => open('/settings') });
 
@@ -42,20 +43,13 @@ interface AiGateProps {
 export function AiGate({ title, backTo, isOpen, children }: AiGateProps) {
   const access = useAiAccess();
   const vault = useVaultStatus();
-  const mustAsk = useProfile() !== null && access === 'unasked' && !isOpen;
-
-  useEffect(() => {
-    if (!mustAsk) return;
-    let isShown = true;
-    void askConsent().then((agreed) => isShown && !agreed && goBack(backTo));
-    return () => {
-      isShown = false;
-    };
-  }, [mustAsk, backTo]);
+  const isFocused = useIsFocused();
+  const mustAsk = useProfile() !== null && access === 'unasked' && isFocused;
 
   if (isOpen || (access === 'allowed' && vault === 'open')) return children;
   return (
     <Screen title={title} backTo={backTo}>
+      {mustAsk && <ConsentDialog close={(agreed) => agreed || goBack(backTo)} />}
       {access === 'allowed' && <VaultGate />}
       {(access === 'revoked' || access === 'notSetUp') && (
         <Page>

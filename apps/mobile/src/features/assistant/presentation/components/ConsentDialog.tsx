@@ -23,7 +23,7 @@ const Point = ({ icon, text }: { icon: IconName; text: string }) => (
   </Inline>
 );
 
-function ConsentDialog({ close }: { close: (agreed?: true) => void }) {
+export function ConsentDialog({ close }: { close: (agreed?: true) => void }) {
   const ai = useAiInfo();
   const { run, busy, error } = useTask();
   const destination =
@@ -47,5 +47,4 @@ function ConsentDialog({ close }: { close: (agreed?: true) => void }) {
   );
 }
 
-/** Shows the disclaimer. True once the server has recorded the consent. */
 export const askConsent = () => present<true>((close) => <ConsentDialog close={close} />);
