@@ -5,12 +5,14 @@ import {
   isStockKind,
   kindOf,
   priceOf,
+  scalePrice,
+  scaleShares,
   sharePriceOn,
   vestingSchedule,
   type Grant,
   type LedgerEntry,
 } from '../../../equity';
-import { scalePrice, scaleShares } from '../../../equity/book/ratios';
+
 import type { EntityRecords } from '../../../records';
 import { grantAlone } from '../alone';
 import { remarks } from '../remarks';

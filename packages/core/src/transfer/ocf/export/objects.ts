@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import { groupBy, indexById } from '../../../common';
 import { formatEin } from '../../../entities';
-import { capTable, type Safe } from '../../../equity';
-import { windowEndOf } from '../../../equity/book/grant-steps';
+import { capTable, windowEndOf, type Safe } from '../../../equity';
 import type { EntityRecords } from '../../../records';
 import { remarks } from '../remarks';
 import { placeOf, RELATIONSHIPS } from '../vocabulary';

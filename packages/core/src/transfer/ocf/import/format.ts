@@ -16,7 +16,7 @@ const money = z.object({ amount: numeric, currency: text.catch('USD') });
 const ratio = z.object({ numerator: numeric, denominator: numeric.refine((value) => value.gt(0)) });
 const item = { id: text, comments: listOf(z.string()) };
 
-export const issuerSchema = z.object({
+const issuerSchema = z.object({
   legal_name: text,
   formation_date: maybe(date),
   country_of_formation: maybe(text),

@@ -1,5 +1,5 @@
 import { laterOf, type IsoDate } from '../../../common';
-import { scaleShares } from '../../../equity/book/ratios';
+import { scaleShares } from '../../../equity';
 import { hasRemark } from '../remarks';
 import { splitsBetween, wholeShares, type Context } from './context';
 import { quantityOf } from './grant-terms';
