@@ -89,6 +89,10 @@ test('five entities and their owners are entered, found and charted', async ({
     formed: '1/6/2025',
     ein: '12-3456789',
   });
+  await button(page, 'Set up founders').click();
+  await field(page, 'Founder 2').fill('Founder B');
+  await button(page, 'Save cap table').click();
+  await expect(shown(page, 'owners')).toContainText(/Founder A.*You.*50%.*Founder B.*50%/);
   await button(page, 'Add a state').click();
   await pick(page, 'State', 'California');
   await save(page);
@@ -117,7 +121,7 @@ test('five entities and their owners are entered, found and charted', async ({
   await button(page, /See who owns what/).click();
   await expect(shown(page, 'chart-node').filter({ hasText: 'Holdings' })).toHaveText([
     /Example Holdings LLC.*You hold 100%/,
-    /Example Studio LLC.*Example Holdings LLC holds 60%.*Partner holds 40%.*60%yours/,
+    /Example Studio LLC.*Example Holdings LLC holds 60%.*Partner holds 40%.*60% yours/,
   ]);
   await expectAccessible(page);
 });
@@ -358,7 +362,7 @@ test('a chain of 50 entities stays readable on a narrow phone', async ({ page, a
     await page.mouse.wheel(0, 3000);
     await expect(deepest).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await expect(deepest).toContainText(/Example Level 49 LLC holds 100%.*100%yours/);
+  await expect(deepest).toContainText(/Example Level 49 LLC holds 100%.*100% yours/);
   const { x, width } = await deepest.boundingBox();
   expect([width >= 200, x + width <= 320]).toEqual([true, true]);
 });

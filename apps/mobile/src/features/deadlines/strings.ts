@@ -9,7 +9,7 @@ export const t = defineStrings('deadlines', {
   },
   summaryOverdue: '%{overdue} overdue, %{count} due in the next 30 days',
   overdue: 'Overdue',
-  calendar: 'Calendar file',
+  calendar: 'Export',
   filter: { entity: 'Entity', kind: 'Kind', mine: 'Personal' },
   kind: {
     election: '83(b) elections',

@@ -9,7 +9,7 @@ export const t = defineStrings('ownership', {
     one: 'A share of 1 entity',
     other: 'A share of %{count} entities',
   },
-  yours: 'yours',
+  yours: '%{percent} yours',
   heldByMe: 'You hold %{percent}',
   heldBy: '%{holder} holds %{percent}',
   repeat: 'Also drawn above',

@@ -20,15 +20,18 @@ import { TaxPosition } from './TaxPosition';
 import { Warnings } from './Warnings';
 
 function OverviewTab({ records, header }: EntityTabProps) {
-  const { id, notes } = records.entity;
+  const { id, notes, ein, status } = records.entity;
+  // A record that was just begun has little to look up, and its owners are the next step.
+  const ownersLead = records.grants.length === 0 && ein === null && status === 'active';
   return (
     <Page>
       {header}
       <Warnings records={records} />
       <PressingDeadline entityId={id} />
+      {ownersLead && <OwnersSection records={records} />}
       <FactsSection records={records} />
       <NextDeadlines entityId={id} />
-      <OwnersSection records={records} />
+      {!ownersLead && <OwnersSection records={records} />}
       <TaxPosition records={records} />
       <MissingSection records={records} />
       <RegistrationsSection records={records} />

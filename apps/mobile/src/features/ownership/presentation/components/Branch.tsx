@@ -7,7 +7,7 @@ const STEP = 20;
 const LINE = 2;
 /** Deeper levels stop moving right, which keeps their cards wide enough to read. */
 const MOST_LEVELS = 4;
-const ELBOW_DROP = 30;
+const ELBOW_DROP = 29;
 
 /** Indents a card, and draws the lines that lead to it and past it. */
 export function Branch({ lines, children }: Pick<ChartNode, 'lines'> & { children: ReactNode }) {

@@ -9,8 +9,6 @@ import { SPACE } from '@/infrastructure/theme';
 import { formatFraction } from '../../domain/percent';
 import { t } from '../../strings';
 
-const DEEPEST_LEVEL_WITH_ICON = 2;
-
 function heldBy({ holder, direct }: ChartNode) {
   if (!direct) return null;
   const percent = formatFraction(direct);
@@ -33,7 +31,7 @@ function outsideHolders(records: EntityRecords, today: IsoDate) {
 /** Says in words all that the lines show, so the chart is its own text equivalent. */
 export function ChartCard({ node }: { node: ChartNode }) {
   const today = useToday();
-  const { records, lookThrough, isRepeat, lines } = node;
+  const { records, lookThrough, isRepeat } = node;
   const { entity } = records;
   const { icon, tone } = lookOf(entity);
   const hasWarning = ineligibleHolders(usePortfolio(), records, today).length > 0;
@@ -44,10 +42,14 @@ export function ChartCard({ node }: { node: ChartNode }) {
       style={[styles.card, isRepeat && styles.repeat]}
       testID="chart-node"
     >
-      <Inline style={styles.top}>
-        {lines.length <= DEEPEST_LEVEL_WITH_ICON && <IconTile name={icon} tone={tone} size={36} />}
-        <Column gap="none" grow>
+      <Inline>
+        <IconTile name={icon} tone={tone} size={32} />
+        <Column grow>
           <Text variant="strong">{entity.name}</Text>
+        </Column>
+      </Inline>
+      <Inline>
+        <Column gap="none" grow>
           {details.map(
             (detail) =>
               detail && (
@@ -58,18 +60,10 @@ export function ChartCard({ node }: { node: ChartNode }) {
           )}
         </Column>
         {lookThrough.gt(0) && (
-          <Column gap="none">
-            <Text
-              variant="strong"
-              tone={entity.status === 'dissolved' ? 'muted' : 'accent'}
-              align="right"
-            >
-              {formatFraction(lookThrough)}
-            </Text>
-            <Text variant="meta" align="right">
-              {t('yours')}
-            </Text>
-          </Column>
+          <Chip
+            label={t('yours', { percent: formatFraction(lookThrough) })}
+            tone={entity.status === 'dissolved' ? 'neutral' : 'accent'}
+          />
         )}
       </Inline>
       {(entity.status !== 'active' || hasWarning) && (
@@ -84,6 +78,5 @@ export function ChartCard({ node }: { node: ChartNode }) {
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md, gap: SPACE.sm },
-  top: { alignItems: 'flex-start' },
   repeat: { borderStyle: 'dashed' },
 });
