@@ -132,10 +132,12 @@ const taxOverrides = defineRecord({
     amount: field.optional(field.signedDecimal()),
     date: field.optional(field.date()),
   },
-  check: ({ amount, date }) =>
-    amount === null && date === null
-      ? [{ code: 'empty_override', field: 'amount', message: 'Enter an amount or a date' }]
-      : [],
+  check({ figure, amount, date }) {
+    const refuse = (message: string) => [{ code: 'invalid_override', field: 'amount', message }];
+    if (amount === null) return date === null ? refuse('Enter an amount or a date') : [];
+    const isIncome = /\.(income|agi)$/.test(figure);
+    return amount.startsWith('-') && !isIncome ? refuse('Must be at least 0') : [];
+  },
   title: (override) => `${override.year} ${override.figure}`,
 });
 

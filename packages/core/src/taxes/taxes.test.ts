@@ -116,6 +116,12 @@ describe('my taxes', () => {
     expect(book.payments()[0]).toEqual(['2027-02-01', '5600']);
   });
 
+  test('refuse a negative override of anything but income', () => {
+    const { add } = books();
+    expect(add('taxOverrides', { figure: 'federal.agi', amount: -1 }).amount).toBe('-1');
+    expect(() => add('taxOverrides', { figure: 'federal.q1', amount: -1 })).toThrow('at least 0');
+  });
+
   test('are summed up in words', () => {
     const { builder, studio } = founder();
     const records = builder.recordsOf({ id: studio });
