@@ -26,6 +26,7 @@ export default defineConfig([
   globalIgnores([
     '**/{dist,generated,.expo,android,ios,test-results,playwright-report}/',
     '**/*.generated.js',
+    '**/expo-env.d.ts',
   ]),
   expo,
   {
