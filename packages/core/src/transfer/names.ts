@@ -10,3 +10,7 @@ export const nameKey = (name: string) =>
 /** Two values can describe one thing unless both are known and differ. */
 export const agree = (a: string | null | undefined, b: string | null | undefined) =>
   !a || !b || a.toLowerCase() === b.toLowerCase();
+
+/** `llc_member` as `LLC member`. */
+export const inWords = (code: string) =>
+  code.replaceAll('_', ' ').replace(/^llc\b|^./, (start) => start.toUpperCase());

@@ -39,7 +39,7 @@ export const t = defineStrings('transfer', {
   reading: 'Reading the file…',
   progress: 'Checking %{done} of %{total}…',
   saving: 'Saving…',
-  fileInto: '%{file}, into %{entity}',
+  intoEntity: 'Into %{entity}',
   startOver: 'Start over',
   sheet: 'Sheet',
 

@@ -3,7 +3,8 @@ import { formatEin, jurisdictionName, taxStatusOn, type EntityType } from '../..
 import { isFormer } from '../../people';
 import type { EntityRecords } from '../../records';
 import { ownersTable } from './cap-table';
-import { inWords, knownFacts, tableOf, type Report } from './report';
+import { inWords } from '../names';
+import { knownFacts, tableOf, type Report } from './report';
 
 const TYPE_NAMES: Record<EntityType, string | null> = {
   LLC: 'Limited liability company',

@@ -12,7 +12,8 @@ import {
   type LedgerEntry,
 } from '../../equity';
 import type { EntityRecords } from '../../records';
-import { inWords, tableOf, type ColumnOf, type Report } from './report';
+import { inWords } from '../names';
+import { tableOf, type ColumnOf, type Report } from './report';
 
 export function ledgerReport(records: EntityRecords, until: IsoDate): Report {
   const entries = ledger(records, until);

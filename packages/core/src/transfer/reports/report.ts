@@ -49,7 +49,3 @@ export function tableOf<Item>(
 
 export const knownFacts = (facts: [label: string, value: string | null | undefined][]) =>
   facts.flatMap(([label, value]) => (value ? { label, value } : []));
-
-/** `llc_member` as `LLC member`. */
-export const inWords = (code: string) =>
-  code.replaceAll('_', ' ').replace(/^llc\b|^./, (start) => start.toUpperCase());

@@ -3,7 +3,8 @@ import { fiscalYear, formatEin, taxClassificationOn } from '../../entities';
 import { findMe } from '../../people';
 import { findEntity, type EntityRecords, type Portfolio } from '../../records';
 import { FEDERAL, taxYearSummary } from '../../taxes';
-import { inWords, knownFacts, tableOf, type Report } from './report';
+import { inWords } from '../names';
+import { knownFacts, tableOf, type Report } from './report';
 
 function entityFacts(records: EntityRecords, year: number) {
   const { entity } = records;

@@ -1,5 +1,6 @@
 import { formatDate, formatNumber, formatPrice } from '../../common';
 import { formatEin } from '../../entities';
+import { inWords } from '../names';
 import { KINDS } from './kinds';
 import type { Column, TableKind, Values } from './kinds/kind';
 
@@ -13,7 +14,7 @@ const FORMATS: Partial<Record<Column['type'], (value: string) => string>> = {
   quarter: (quarter) => `Q${quarter}`,
   ein: (ein) => (/^\d{9}$/.test(ein) ? formatEin(ein) : ein),
   flag: (flag) => (flag === 'true' ? 'yes' : 'no'),
-  choice: (word) => (INITIALS.includes(word) ? word.toUpperCase() : word.replace('_', ' ')),
+  choice: (word) => (INITIALS.includes(word) ? word.toUpperCase() : inWords(word)),
 };
 
 /** A row as it was understood, with nothing rounded. The first value names it. */

@@ -1,4 +1,4 @@
-import { groupBy } from '../../common';
+import { formatNumber, groupBy } from '../../common';
 import { findEntity, type Portfolio } from '../../records';
 import { refuseManyRows } from '../limits';
 import { nameKey } from '../names';
@@ -13,6 +13,7 @@ import { errorsOf, readRow, type PreviewRow } from './rows';
 import type { Sheet } from './sheet';
 
 const ROWS_PER_BATCH = 500;
+const MOST_LINES_NAMED = 5;
 
 /** The user's corrections. The preview is made again whenever one changes. */
 export interface TableChoices {
@@ -67,6 +68,16 @@ function layoutProblems({ columns, rows }: Layout, kind: TableKind): string[] {
     .map(
       ({ heading }) => `No column is matched to “${heading}”. Choose one, or add it to the file.`,
     );
+}
+
+function rowProblems(rows: PreviewRow[]): string[] {
+  const lines = [
+    ...new Set(rows.filter(({ status }) => status === 'error').map(({ line }) => line)),
+  ];
+  if (lines.length <= 1) return lines.map((line) => `Line ${line} has an error.`);
+  const more = lines.length - MOST_LINES_NAMED;
+  const rest = more > 0 ? ` and ${formatNumber(more)} more` : '';
+  return [`Lines ${lines.slice(0, MOST_LINES_NAMED).join(', ')}${rest} have errors.`];
 }
 
 /** Finds the importer of the entity that a row names, or else of the chosen one. */
@@ -130,10 +141,7 @@ export async function previewTable(job: TableImport): Promise<TablePreview> {
 
   const created = [...importers.values()].flatMap((importer) => importer.finish?.() ?? []);
   const plan = builder.finish();
-  const wrong = rows.filter(({ status }) => status === 'error').length;
-  if (wrong > 0 && problems.length === 0) {
-    problems.push(wrong === 1 ? 'One row has an error.' : `${wrong} rows have errors.`);
-  }
+  if (problems.length === 0) problems.push(...rowProblems(rows));
   const others = sheets.filter(
     (other) => other !== asSaved && findHeadings(other, fields).matches > 1,
   );

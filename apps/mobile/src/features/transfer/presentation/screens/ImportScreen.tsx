@@ -19,9 +19,7 @@ export function ImportScreen() {
   return (
     <Screen
       title={t(`kinds.${source.kind}`)}
-      subtitle={
-        hasDestination ? t('fileInto', { file: source.name, entity: entity.name }) : source.name
-      }
+      subtitle={hasDestination ? t('intoEntity', { entity: entity.name }) : source.name}
       actions={<Button compact variant="ghost" label={t('startOver')} onPress={step.startOver} />}
     >
       {source.kind === 'ocf' ? (

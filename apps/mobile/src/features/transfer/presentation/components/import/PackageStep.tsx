@@ -31,11 +31,12 @@ interface Item {
   text: string;
 }
 
-/** Flat, since one line can apply to thousands of securities. */
+/** Flat and shortest first, since one line can apply to thousands of securities. */
 const itemsOf = (report: ReportLine[]): Item[] =>
   LINE_KINDS.flatMap((kind) => {
     const items = report
       .filter((line) => line.kind === kind)
+      .sort((a, b) => a.about.length - b.about.length)
       .flatMap(({ text, about }): Item[] => [
         { shape: kind, text },
         ...about.map((name) => ({ shape: 'about' as const, text: name })),

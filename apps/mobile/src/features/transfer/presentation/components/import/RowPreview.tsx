@@ -1,7 +1,6 @@
 import type { PreviewRow } from '@entitybook/core/transfer/tables';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Chip, Column, Inline, Notice, Text } from '@/components';
-import { SPACE } from '@/infrastructure/theme';
 import { t } from '../../../strings';
 
 const TONES = { new: 'success', exists: 'neutral', error: 'danger', left_out: 'warning' } as const;
@@ -29,7 +28,7 @@ export function RowPreview({
           </Column>
           <Chip label={t(`statuses.${status}`)} tone={TONES[status]} />
         </Inline>
-        <Inline wrap style={styles.facts}>
+        <Inline gap="md" wrap style={styles.facts}>
           {rest.map(({ label, text }) => (
             <Column key={label} gap="none" style={styles.fact}>
               <Text variant="meta">{label}</Text>
@@ -55,6 +54,6 @@ export function RowPreview({
 }
 
 const styles = StyleSheet.create({
-  facts: { alignItems: 'flex-start', columnGap: SPACE.lg },
-  fact: { maxWidth: '100%' },
+  facts: { alignItems: 'flex-start' },
+  fact: { minWidth: '30%', maxWidth: '100%' },
 });
