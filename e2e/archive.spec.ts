@@ -1,10 +1,10 @@
-import { rm } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import JSZip from 'jszip';
 import { newAccount, signInToApi } from '../tools/harness/api';
 import { signInOnScreen } from '../tools/harness/browser';
 import { createVaultKey } from '../tools/harness/vault';
 import { enterPortfolio, expect, expectAccessible, test as base } from './support';
-import { addSealedRows, contentsOf } from './support/archive';
+import { addSealedRows, contentsOf, portable } from './support/archive';
 import {
   addEntity,
   blobPath,
@@ -119,6 +119,26 @@ test('an export left encrypted needs its passphrase, and a lost file costs only 
     expect(restored.records[type]).toEqual(original.records[type]);
   }
   expect(restored.records.valuations).toMatchObject([{ documentId: null }]);
+});
+
+// Never make this file again: it stands for the exports that users already hold.
+test('an archive of the first format is restored', async ({ newcomer: { api, page, choose } }) => {
+  const bytes = await readFile(new URL('fixtures/archive/format-1.zip', import.meta.url));
+  await choose({ name: 'format-1.zip', bytes });
+  await field(page, 'Passphrase of the export').fill('a long vault passphrase');
+  await button(page, 'Restore').click();
+  await expect(page.getByText('5 entities were restored')).toBeVisible();
+
+  const expected = portable(
+    JSON.parse(await (await JSZip.loadAsync(bytes)).file('archive.json').async('string')),
+  );
+  expected.records.conversations[0].pastedText = 'Pasted clause № 1';
+  expected.records.messages[0].content = 'What does it mean?';
+  expected.records.reviews[0].result = { summary: 'It renews yearly.' };
+  for (const document of expected.records.documents) {
+    document.file = expect.stringMatching(`^${btoa('%PDF-1')}`);
+  }
+  expect(await contentsOf(api)).toMatchObject(expected);
 });
 
 test('deleting the account ends every sign-in, wipes the device, and frees the address', async ({

@@ -25,6 +25,11 @@ export async function addSealedRows(api, document) {
 
 const OWN_TO_AN_ACCOUNT = ['ownerId', 'revision', 'storagePath', 'iv', 'wrappedFileKey'];
 
+export const portable = ({ records, history }) =>
+  JSON.parse(JSON.stringify({ records, history }), (key, value) =>
+    OWN_TO_AN_ACCOUNT.includes(key) ? undefined : value,
+  );
+
 /** All that an account holds, decrypted with its own key, in a form that two accounts can share. */
 export async function contentsOf(api) {
   const { records, history } = await api.post('/account/export');
@@ -35,7 +40,5 @@ export async function contentsOf(api) {
   for (const row of records.conversations) row.pastedText = opened(row.pastedText, row);
   for (const row of records.messages) row.content = opened(row.content, row);
   for (const row of records.reviews) row.result = JSON.parse(opened(row.result.sealed, row));
-  return JSON.parse(JSON.stringify({ records, history }), (key, value) =>
-    OWN_TO_AN_ACCOUNT.includes(key) ? undefined : value,
-  );
+  return portable({ records, history });
 }

@@ -8,7 +8,7 @@ export const t = defineStrings('archive', {
     decrypt: 'Decrypt documents, chats and reviews',
     decryptOn: 'Anyone who gets the zip can read all of it.',
     decryptOff:
-      'They stay encrypted under your present passphrase. Other records are readable either way.',
+      'While off, they stay encrypted under your passphrase. Other records are always readable.',
     submit: 'Export all data',
     reading: 'Reading your records',
     packing: 'Packing the zip',

@@ -81,7 +81,11 @@ describe('a document', () => {
     expect((await pickFile({ types: [], maxBytes: 100 })).bytes).toEqual(PDF);
     const steps = [];
     const { id } = await add('Bylaws.pdf', { onProgress: (progress) => steps.push(progress) });
-    expect(steps).toMatchObject([{ step: 'encrypting' }, { step: 'uploading', fraction: 1 }]);
+    expect(steps).toMatchObject([
+      { step: 'encrypting' },
+      { step: 'uploading' },
+      { step: 'uploading', fraction: 1 },
+    ]);
     expect(Buffer.from(server.blobs.get(id)).includes('marked')).toBe(false);
     expect(cachedFiles()).toEqual([]);
   });

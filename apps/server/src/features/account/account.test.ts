@@ -39,7 +39,7 @@ describe('restoring', async () => {
     kind: 'annual_report',
     jurisdiction: 'DE',
     dueDate: '2027-03-01',
-    repeats: 'yearly',
+    repeatYears: 1,
   };
   await source.patch(`/filings/${(await source.create('/filings', yearly)).id}`, {
     status: 'filed',

@@ -33,15 +33,14 @@ export async function uploadFile(id: string, bytes: Uint8Array, watching: Watchi
   const { key, keySalt } = openVault();
   await announce(watching, { step: 'encrypting', fraction: CIPHER_SHARE / 2 });
   const { ciphertext, ...keys } = await encryptDocument(key, id, bytes);
+  const onProgress = (sent: number) =>
+    watching.onProgress?.({
+      step: 'uploading',
+      fraction: CIPHER_SHARE + sent * (1 - CIPHER_SHARE),
+    });
+  onProgress(0);
   await api.startUpload({ body: { id, sizeBytes: bytes.length } });
-  await uploadBlob(`/uploads/${id}`, ciphertext, {
-    signal: watching.signal,
-    onProgress: (sent) =>
-      watching.onProgress?.({
-        step: 'uploading',
-        fraction: CIPHER_SHARE + sent * (1 - CIPHER_SHARE),
-      }),
-  });
+  await uploadBlob(`/uploads/${id}`, ciphertext, { signal: watching.signal, onProgress });
   return { ...keys, keySalt, sizeBytes: bytes.length };
 }
 
