@@ -2,7 +2,7 @@ import { device } from './device';
 import { zips } from './zips';
 
 export { safeFileName } from './file-name';
-export { FileTooLargeError, pickFile, pickZip, type PickedZip } from './pick';
+export { pickFile, pickZip, type PickedZip } from './pick';
 export type { NamedFile, TypedFile, ZipWriter } from './types';
 
 /** Opens the share sheet on a phone, and downloads on the web. */

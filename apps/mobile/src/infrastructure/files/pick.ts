@@ -1,13 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { defineStrings } from '../localization';
 import { device } from './device';
 import { ZIP_TYPE, type NamedFile, type ZipReader } from './types';
 import { zips } from './zips';
 
-export class FileTooLargeError extends Error {
-  constructor(fileName: string, maxBytes: number) {
-    super(`${fileName} is larger than the limit of ${Math.round(maxBytes / 2 ** 20)} MB.`);
-  }
-}
+const t = defineStrings('files', {
+  tooLarge: '%{name} is larger than the limit of %{megabytes} MB.',
+  notAZip: '%{name} is not a zip file, or it is damaged.',
+});
 
 interface PickOptions {
   /** MIME types. They filter the picker only, so check the content as well. */
@@ -23,16 +23,14 @@ export async function pickFile({ types, maxBytes }: PickOptions): Promise<NamedF
   const picked = await pick(types);
   if (!picked) return null;
   try {
-    if (device.sizeOf(picked) > maxBytes) throw new FileTooLargeError(picked.name, maxBytes);
+    if (device.sizeOf(picked) > maxBytes) {
+      throw new Error(
+        t('tooLarge', { name: picked.name, megabytes: Math.round(maxBytes / 2 ** 20) }),
+      );
+    }
     return { name: picked.name, bytes: await device.read(picked) };
   } finally {
     device.release(picked);
-  }
-}
-
-export class NotAZipError extends Error {
-  constructor(fileName: string, cause: unknown) {
-    super(`${fileName} is not a zip file, or it is damaged.`, { cause });
   }
 }
 
@@ -51,6 +49,6 @@ export async function pickZip(): Promise<PickedZip | null> {
     return { ...(await zips.open(picked)), name: picked.name, close };
   } catch (cause) {
     close();
-    throw new NotAZipError(picked.name, cause);
+    throw new Error(t('notAZip', { name: picked.name }), { cause });
   }
 }
