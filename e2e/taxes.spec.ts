@@ -49,7 +49,7 @@ test('adds my entities up to one payment, which is entered once', async ({ page,
   await expect(page.getByRole('dialog')).toContainText('Not legal or tax advice');
   await page.keyboard.press('Escape');
 
-  await button('Federal', 'installments paid').click();
+  await button('Federal', 'paid').click();
   await expect(button("110% of last year's tax", '$24,200', 'Lower')).toBeVisible();
   await expect(shown('installment')).toContainText(Array(4).fill('$3,800'));
   await expect(shown('tax-payment')).toContainText(['$3,800', '$3,800', '$2,000']);
@@ -83,7 +83,7 @@ test('plans a year, overrides a figure and adds a state', async ({ page, api, op
   await page.goBack();
 
   await button('Add a state').click();
-  await choose('State', 'Oregon');
+  await choose('State', 'Arizona');
   await tap('Save');
   await expect(text('Enter the rate that applies in this state')).toBeVisible();
   await fill({ 'Your rate': '6.6', 'Share of income in the state': '50' });

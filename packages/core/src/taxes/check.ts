@@ -11,7 +11,7 @@ const SUBJECTS = {
   filings: ({ ruleKey }: Row<'filings'>) => ruleKey && `A filing for ${ruleKey}`,
 };
 
-export type SingleTaxRecord = keyof typeof SUBJECTS;
+type SingleTaxRecord = keyof typeof SUBJECTS;
 export const SINGLE_TAX_RECORDS = Object.keys(SUBJECTS) as SingleTaxRecord[];
 
 /** Two devices can each make a payer's first plan for a year. The second must not win silently. */

@@ -3,7 +3,7 @@ import { dayOfMonth, maxOf, minOf, roundToCents, sumOf } from '../../common';
 import { DELAWARE, stepAt } from '../law/states';
 import { atLeastZero, percentOf, ZERO, type Amount } from './amounts';
 
-export interface DelawareClass {
+interface DelawareClass {
   authorized: number;
   /** Null or zero for no-par stock. */
   par?: Amount | null;

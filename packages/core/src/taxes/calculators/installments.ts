@@ -5,9 +5,9 @@ import type { AnnualizingOption } from '../schemas';
 import { atLeastZero, partsOfRunningTotals, percentOf, ZERO, type Amount } from './amounts';
 import type { PayerKind } from './due-dates';
 
-export const QUARTERS = [1, 2, 3, 4];
+const QUARTERS = [1, 2, 3, 4];
 
-export interface InstallmentRules {
+interface InstallmentRules {
   payer: PayerKind;
   requiredAnnualPayment: Amount;
   isUnderFloor?: boolean;

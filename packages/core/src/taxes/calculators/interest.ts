@@ -14,7 +14,7 @@ import { EARLIER_UNDERPAYMENT_RATES_PCT, FEDERAL_YEARS } from '../law/federal';
 import { percentOf, type Amount } from './amounts';
 import { fifteenthOfMonth, type PayerKind } from './due-dates';
 
-export interface InterestPeriod {
+interface InterestPeriod {
   from: IsoDate;
   to: IsoDate;
   days: number;

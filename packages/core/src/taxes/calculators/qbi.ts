@@ -11,7 +11,7 @@ export interface QualifiedBusiness {
   isPassive?: boolean;
 }
 
-export interface QbiInput {
+interface QbiInput {
   businesses: readonly QualifiedBusiness[];
   taxableIncomeBeforeQbi: Amount;
   netCapitalGain?: Amount;

@@ -4,7 +4,7 @@ import { CORPORATE_ESTIMATES, INDIVIDUAL_ESTIMATES } from '../law/federal';
 import type { FilingStatusCode } from '../schemas';
 import { percentOf, ZERO, type Amount } from './amounts';
 
-export interface HarborRoute {
+interface HarborRoute {
   percent: number;
   amount: Big;
 }

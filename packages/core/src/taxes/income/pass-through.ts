@@ -30,7 +30,7 @@ const ALL: Reach = { share: new Big(1), throughS: ZERO };
 const SHARE_PLACES = 20;
 
 /** IRC 706(a), 1366(a): a payer is taxed on the entity's year that ends within the payer's. */
-export const yearEndingIn = ({ entity }: EntityRecords, period: TaxPeriod) =>
+const yearEndingIn = ({ entity }: EntityRecords, period: TaxPeriod) =>
   fiscalYearOn(entity, addDays(period.end, 1)).year - 1;
 
 /** Follows holdings upward. Profit stops at the payer, and at any entity that pays its own tax. */

@@ -39,7 +39,7 @@ export interface EntityPart {
   effectiveRatePct: Big | null;
 }
 
-export interface PersonalFacts {
+interface PersonalFacts {
   personal: PersonalTaxYear | null;
   sources: readonly IncomeSource[];
 }

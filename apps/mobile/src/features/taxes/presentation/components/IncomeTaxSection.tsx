@@ -77,6 +77,7 @@ export function IncomeTaxSection(props: IncomeTaxSectionProps) {
             icon="add"
             tone="accent"
             title={t('income.addState')}
+            meta={entityId && t('income.addStateHelp')}
             onPress={() => open(newStateLink(entityId, year))}
           />
         </RowGroup>

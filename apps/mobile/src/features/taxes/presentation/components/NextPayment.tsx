@@ -1,7 +1,7 @@
 import { formatDate, formatMoney } from '@entitybook/core/common';
 import { deadlineOf, explainAmountOwed, payeeOf, type OpenItem } from '@entitybook/core/taxes';
 import { Button, Card, Chip, Column, Inline, open, showWorking, Text } from '@/components';
-import { useDeadlineLook } from '@/components/deadline/useDeadlineLook';
+import { useDeadlineLook } from '@/components/deadline';
 import { newPaymentLink } from '../../domain/links';
 import { t } from '../../strings';
 import { showFigure } from './FigureFact';
