@@ -4,6 +4,7 @@ import type { EntityRecords } from '../records';
 import { findLot, holdingOf, tranchesOf } from './book/account';
 import { reachOf } from './book/event-steps';
 import { exercisableOn } from './book/grant-steps';
+import { scaleShares } from './book/ratios';
 import { bookOn, END_OF_TIME } from './book/replay';
 import { lastDayToExercise } from './departure';
 import { ledger } from './ledger';
@@ -23,6 +24,7 @@ export function grantStanding(records: EntityRecords, grant: Grant, today: IsoDa
     holdings: account.lots
       .filter((lot) => lot.shares > 0)
       .map((lot) => holdingOf(account, lot, date)),
+    splitAdjusted: account.ratios.reduce(scaleShares, grant.shares),
     tranches,
     vested,
     unvested: unvestedStock + unvestedOptions,

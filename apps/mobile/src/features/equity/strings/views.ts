@@ -165,6 +165,7 @@ export const viewStrings = {
     price: 'Price',
     strike: 'Strike',
     adjusted: '%{price} on the grant, before splits',
+    afterSplits: '%{count} in today’s %{shares}',
     exercisable: 'Exercisable today',
     unexercised: '%{count} not exercised yet',
     lastDay: 'Last day to exercise',

@@ -1,6 +1,8 @@
 import { field, formatDate, formatMoney, formatNumber, indexById } from '@entitybook/core/common';
 import {
   exerciseWindow,
+  isOptionKind,
+  kindOf,
   ledger,
   memberName,
   planDeparture,
@@ -140,6 +142,8 @@ function RecordedDeparture({ records, row }: { records: EntityRecords; row: Depa
     ({ source }) => (events.get(source.id)?.departureId ?? source.id) === row.id,
   );
 
+  const kinds = records.grants.filter(({ memberId }) => memberId === row.memberId).map(kindOf);
+
   async function undo() {
     const label = t('departureForm.undo');
     if (
@@ -171,12 +175,7 @@ function RecordedDeparture({ records, row }: { records: EntityRecords; row: Depa
           <EntryRow key={entryKey(entry)} records={records} entry={entry} />
         ))}
       </RowGroup>
-      <WindowField
-        date={row.date}
-        isIso={records.grants.some(
-          (grant) => grant.memberId === row.memberId && grant.kind === 'iso',
-        )}
-      />
+      {kinds.some(isOptionKind) && <WindowField date={row.date} isIso={kinds.includes('iso')} />}
       <Text variant="meta">{t('departureForm.changeHelp')}</Text>
     </RecordFormScreen>
   );

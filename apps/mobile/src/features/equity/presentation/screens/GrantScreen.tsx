@@ -101,6 +101,11 @@ function GrantDetail(props: DetailProps) {
               <Text variant="figure">{formatNumber(grant.shares)}</Text>
               <Text variant="strong">{memberName(records, grant.memberId)}</Text>
               <Text variant="meta">{grantMeta(records, grant)}</Text>
+              {standing.splitAdjusted !== grant.shares && (
+                <Text variant="meta">
+                  {t('grant.afterSplits', { count: standing.splitAdjusted })}
+                </Text>
+              )}
             </Column>
           </Inline>
         </Card>

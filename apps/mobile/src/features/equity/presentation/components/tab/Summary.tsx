@@ -7,9 +7,11 @@ import {
   type PoolLine,
 } from '@entitybook/core/equity';
 import type { EntityRecords } from '@entitybook/core/records';
+import { useWindowDimensions } from 'react-native';
 import {
   Card,
   Column,
+  Fact,
   Inline,
   open,
   ProgressBar,
@@ -27,6 +29,10 @@ import { ValuationRow } from '../ValuationRow';
 import { OwnershipCard } from './OwnershipCard';
 import { SafesSection } from './SafesSection';
 
+const DIGIT_WIDTH = 8;
+/** The margins, the gaps and the class's name. */
+const TABLE_ROOM = 160;
+
 function ClassTable({ records, asOf }: CapTableView) {
   const { classes, totals } = capTable(records, asOf);
   const cells = (name: string, authorized: number, issued: number) => [
@@ -41,25 +47,38 @@ function ClassTable({ records, asOf }: CapTableView) {
     onPress: () => open(linkIn(records, `share-classes/${shareClass.id}`)),
   }));
   const authorized = classes.reduce((sum, line) => sum + line.authorized, 0);
+  const headings = (['name', 'authorized', 'issued', 'percent'] as const).map((key) =>
+    t(`classes.${key}`),
+  );
+  const total = cells(t('classes.total'), authorized, totals.issued);
+  // A figure cut off at the card's edge would read as a smaller one.
+  const { width, fontScale } = useWindowDimensions();
+  const fitsWidth = total.slice(1).join('').length * DIGIT_WIDTH * fontScale + TABLE_ROOM <= width;
   const addClass = () => open(linkIn(records, 'share-classes/new'));
   return (
     <Section
       title={t('classes.title')}
       action={{ label: t('add.shareClassAction'), online: true, onPress: addClass }}
     >
-      <Card>
-        <Table
-          label={t('classes.title')}
-          headings={[
-            t('classes.name'),
-            t('classes.authorized'),
-            t('classes.issued'),
-            t('classes.percent'),
-          ]}
-          rows={rows}
-          total={rows.length > 1 ? cells(t('classes.total'), authorized, totals.issued) : undefined}
-        />
-      </Card>
+      {fitsWidth ? (
+        <Card>
+          <Table
+            label={t('classes.title')}
+            headings={headings}
+            rows={rows}
+            total={rows.length > 1 ? total : undefined}
+          />
+        </Card>
+      ) : (
+        rows.map(({ key, cells: [name = '', ...figures], onPress }) => (
+          <RowGroup key={key}>
+            <Row title={name} onPress={onPress} />
+            {figures.map((figure, index) => (
+              <Fact key={index} label={headings[index + 1]!} value={figure} />
+            ))}
+          </RowGroup>
+        ))
+      )}
     </Section>
   );
 }
