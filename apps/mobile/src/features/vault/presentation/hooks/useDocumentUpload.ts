@@ -6,7 +6,7 @@ import {
   suggestCategory,
   type DocumentFormat,
 } from '@entitybook/core/vault';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { open, toast, useZodForm } from '@/components';
 import { messageOf } from '@/infrastructure/api';
@@ -61,10 +61,9 @@ export function useDocumentUpload(entityId: string) {
   const choose = () =>
     void chooseFile().then(accept, (failure: unknown) => setRefusal(messageOf(failure)));
 
-  const chooseOnArrival = useEffectEvent(choose);
   useEffect(() => {
-    if (takeRequest()) chooseOnArrival();
-  }, []);
+    if (takeRequest()) choose();
+  });
 
   async function upload(details: z.output<typeof detailsSchema>) {
     const { id, mime, bytes } = file!;
