@@ -30,7 +30,11 @@ test.beforeEach(({ provider }) => {
   provider.reply = completion('An answer.');
 });
 
-const materialOf = ({ body }) => JSON.parse(body.messages[1].content[0].text);
+function materialOf({ body }) {
+  const { content } = body.messages[1];
+  return JSON.parse(typeof content === 'string' ? content : content[0].text);
+}
+
 const questionBox = (page) => page.getByLabel('Your question');
 const answers = (page) => page.getByTestId('answer');
 

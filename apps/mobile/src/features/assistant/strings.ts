@@ -77,7 +77,7 @@ export const t = defineStrings('assistant', {
     thinking: 'Thinking…',
     earlier: 'Show earlier messages',
     forgets: 'Only the last %{count} messages are sent with a question.',
-    footer: 'AI can be wrong. Check what matters with a professional.',
+    footer: 'AI can be wrong, and gives no advice.',
     copy: 'Copy answer',
     copied: 'Copied',
     remove: 'Delete conversation',

@@ -7,7 +7,7 @@ import { createStyles, usePalette } from '@/infrastructure/theme';
 import { t } from '../../strings';
 
 const SEND_SIZE = 50;
-const CHARACTERS_A_LINE = 32;
+const CHARACTERS_A_LINE = 24;
 const MOST_LINES = 5;
 
 interface ComposerProps {

@@ -36,7 +36,7 @@ export function Finding({ title, detail, aside, quote }: FindingProps) {
 }
 
 const useStyles = createStyles((palette) => ({
-  finding: { padding: SPACE.lg },
+  finding: { paddingVertical: SPACE.lg },
   title: { flexShrink: 1 },
   quote: {
     marginTop: SPACE.xs,

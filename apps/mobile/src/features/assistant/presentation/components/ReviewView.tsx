@@ -1,5 +1,5 @@
 import type { ReviewReply, ReviewResult } from '@entitybook/core/assistant';
-import { Card, Chip, NotAdvice, Notice, RowGroup, Section, Text } from '@/components';
+import { Card, Chip, Column, NotAdvice, Notice, RowGroup, Section, Text } from '@/components';
 import { t } from '../../strings';
 import { Finding, type FindingProps } from './Finding';
 import { TruncatedNotice } from './TruncatedNotice';
@@ -56,12 +56,14 @@ function sectionsOf(result: ReviewResult): [title: string, findings: FindingProp
 
 export function ReviewView({ reply: { result, isSample, isTruncated } }: { reply: ReviewReply }) {
   return (
-    <>
+    // A review holds no control, so it takes the focus itself and can be scrolled by keyboard.
+    <Column role="region" aria-label={t(`review.name.${result.kind}`)} tabIndex={0}>
       {isSample && <Notice tone="warning" icon="flask" message={t('review.sampleHelp')} />}
       {isTruncated && <TruncatedNotice />}
       <Card>
         <Chip label={t(`review.name.${result.kind}`)} tone="violet" icon="sparkles" />
         <Text selectable>{result.summary}</Text>
+        <NotAdvice />
       </Card>
       {sectionsOf(result).map(([title, findings]) => (
         <Section key={title} title={title}>
@@ -76,7 +78,6 @@ export function ReviewView({ reply: { result, isSample, isTruncated } }: { reply
           )}
         </Section>
       ))}
-      <NotAdvice />
-    </>
+    </Column>
   );
 }
