@@ -1,12 +1,21 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { APP, binOf, DIST, ROOT, runNode } from './run.js';
-import { buildIfStale } from './staleness.js';
+import { buildIfStale, fingerprint } from './staleness.js';
 
 export const SERVER_SCRIPT = path.join(DIST, 'server/entity-book.js');
 
 /** Keeps Expo's command line from reporting usage or asking for an account. */
 export const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
+
+/** Metro caches in the temporary folder, and does not notice when these files change. */
+function metroCacheEnv() {
+  const settings = fingerprint(['apps/mobile/babel.config.js', 'apps/mobile/app.config.ts']);
+  const folder = path.join(tmpdir(), `entity-book-metro-${settings.slice(0, 12)}`);
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  return { TMPDIR: folder, TEMP: folder };
+}
 
 export const buildWeb = () =>
   buildIfStale('web', ['apps/mobile'], (output) => {
@@ -14,7 +23,12 @@ export const buildWeb = () =>
     runNode([binOf('expo'), 'export', '--platform', 'web', '--output-dir', output], {
       cwd: APP,
       // The web build calls the server that serves it, whatever address the phone builds are given.
-      env: { ...EXPO_ENV, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: undefined },
+      env: {
+        ...EXPO_ENV,
+        ...metroCacheEnv(),
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_SERVER_URL: undefined,
+      },
     });
   });
 

@@ -23,9 +23,9 @@ function filesUnder(location) {
     .flatMap((name) => filesUnder(`${location}/${name}`));
 }
 
-function fingerprint(inputs) {
+export function fingerprint(inputs) {
   const hash = createHash('sha256');
-  for (const file of [...SHARED_INPUTS, ...inputs].flatMap(filesUnder)) {
+  for (const file of inputs.flatMap(filesUnder)) {
     hash.update(file).update(readFileSync(path.join(ROOT, file)));
   }
   return hash.digest('hex');
@@ -35,7 +35,7 @@ function fingerprint(inputs) {
 export async function buildIfStale(name, inputs, build) {
   const output = path.join(DIST, name);
   const stamp = path.join(DIST, `.${name}.stamp`);
-  const current = fingerprint(inputs);
+  const current = fingerprint([...SHARED_INPUTS, ...inputs]);
   if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
 
   for (const stale of [stamp, output]) rmSync(stale, { recursive: true, force: true });
