@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const NAVY = '#1C2A4E';
 const APP_ID = process.env.APP_ID ?? 'app.entitybook';
@@ -40,4 +41,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default config;
+// Reminders are local, but expo-notifications also asks for push.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});

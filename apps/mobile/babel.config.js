@@ -1,4 +1,5 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // zustand's middleware reads `import.meta`, which a classic script cannot.
+  return { presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]] };
 };

@@ -27,6 +27,11 @@ export const t = defineStrings('kit', {
     expired: 'Signed out. Showing saved records, read-only.',
     signIn: 'Sign in',
   },
+  crash: {
+    title: 'Something went wrong',
+    help: 'Your saved records are safe.',
+    retry: 'Try again',
+  },
   missing: {
     title: 'Nothing here',
     help: 'It may have been deleted, or the link may be wrong.',

@@ -15,12 +15,13 @@ const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 export const toIsoDate = (year: number, month: number, day: number): IsoDate =>
   `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 
+const digit = (date: IsoDate, index: number) => date.charCodeAt(index) - 48;
+
 export function dateParts(date: IsoDate): DateParts {
-  const digit = (index: number) => date.charCodeAt(index) - 48;
   return {
-    year: digit(0) * 1000 + digit(1) * 100 + digit(2) * 10 + digit(3),
-    month: digit(5) * 10 + digit(6),
-    day: digit(8) * 10 + digit(9),
+    year: digit(date, 0) * 1000 + digit(date, 1) * 100 + digit(date, 2) * 10 + digit(date, 3),
+    month: digit(date, 5) * 10 + digit(date, 6),
+    day: digit(date, 8) * 10 + digit(date, 9),
   };
 }
 

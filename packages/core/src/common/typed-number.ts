@@ -11,7 +11,8 @@ export function parseTypedNumber(typed: string | number): Big | null {
   const text = String(typed).trim().toLowerCase();
   if (text.length > LONGEST_NUMBER) return null;
   const bare = text
-    .replace(/^(?:usd|us(?=\$))|usd$|[$%]/g, '')
+    .replace(/^([^\d.]*?)(?:usd|us\$|\$)/, '$1')
+    .replace(/(?:usd|[$%])([^\d.]*)$/, '$1')
     .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1,')
     .replace(/^[\s+]+|\s+$/g, '');
   const negative = /^\(\s*(.*?)\s*\)$/.exec(bare) ?? /^[-−–]\s*(.*)$/.exec(bare);

@@ -16,6 +16,11 @@ const filings = defineRecord({
     filedDate: field.optional(field.date()),
     notes: field.optional(field.longText()),
     title: field.optional(field.text()),
+    repeatYears: field.optional(field.wholeNumber({ min: 1, max: 2 })),
+    /** The next filing of the series has been made, so filing this again makes no second one. */
+    repeated: field.flag(),
+    /** The series began on February 29, and returns to it in leap years. */
+    fromLeapDay: field.flag(),
     /** The generated date that this filing replaces. */
     ruleKey: field.optional(field.text(200)),
     extended: field.flag(),

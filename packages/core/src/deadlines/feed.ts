@@ -1,4 +1,5 @@
 import { compareDates, memoize, type IsoDate } from '../common';
+import { complianceDeadlines } from '../compliance';
 import { entityDeadlines } from '../entities';
 import { equityDeadlines } from '../equity';
 import type { EntityRecords, Portfolio } from '../records';
@@ -8,6 +9,7 @@ import { DEADLINE_KINDS, type Deadline } from './deadline';
 const datesOfEntity = memoize((records: EntityRecords, today: IsoDate): Deadline[] => [
   ...entityDeadlines(records),
   ...equityDeadlines(records, today),
+  ...complianceDeadlines(records),
 ]);
 
 const soonestFirst = (a: Deadline, b: Deadline) =>

@@ -35,7 +35,7 @@ export function Section({ title, action, quiet, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: TOUCH_TARGET, rowGap: 0 },
+  head: { minHeight: TOUCH_TARGET, alignContent: 'center', rowGap: 0 },
   quietHead: { paddingTop: SPACE.md, paddingLeft: SPACE.xs, rowGap: 0 },
   quiet: { textTransform: 'uppercase', letterSpacing: 0.8 },
 });

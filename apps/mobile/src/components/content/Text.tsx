@@ -22,7 +22,7 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   return (
     <NativeText
       maxFontSizeMultiplier={TYPE[variant].fontSize >= 20 ? LARGEST_HEADLINE_SCALE : 2}
-      style={[TYPE[variant], { color, textAlign: align, flexShrink: 1 }, style]}
+      style={[TYPE[variant], { color, textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...rest}
     />
   );

@@ -1,11 +1,19 @@
 import { View } from 'react-native';
 import { createStyles, RADIUS, SPACE } from '@/infrastructure/theme';
 import { Text } from '../content/Text';
+import { useIsDisabled } from './Button';
 import type { ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
 
 /** Two to four short choices, side by side. */
-export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProps<Value>) {
+export function Segmented<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  online,
+}: ChoiceProps<Value> & { online?: boolean }) {
+  const disabled = useIsDisabled({ online });
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -15,6 +23,7 @@ export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProp
           <Touchable
             key={choice.label}
             role="radio"
+            disabled={disabled}
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
             style={[styles.segment, chosen && styles.chosen]}

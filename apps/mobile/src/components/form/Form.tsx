@@ -13,11 +13,19 @@ interface FormProps<Output> {
   onSubmit: (values: Output) => Promise<unknown>;
   /** It needs the server, so it is disabled offline. */
   online?: boolean;
+  destructive?: boolean;
   children: ReactNode;
 }
 
 /** A short form inside a card or a page. A form that is the whole screen is a `FormScreen`. */
-export function Form<Output>({ form, submitLabel, onSubmit, online, children }: FormProps<Output>) {
+export function Form<Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  online,
+  destructive,
+  children,
+}: FormProps<Output>) {
   const { frame, busy, error } = useSubmission(form, onSubmit);
   return (
     <FormProvider {...form}>
@@ -25,7 +33,13 @@ export function Form<Output>({ form, submitLabel, onSubmit, online, children }: 
         <Column gap="lg">
           {children}
           {error && <Notice tone="danger" message={error} />}
-          <Button label={submitLabel} onPress={frame.submit} busy={busy} online={online} />
+          <Button
+            variant={destructive ? 'danger' : 'primary'}
+            label={submitLabel}
+            onPress={frame.submit}
+            busy={busy}
+            online={online}
+          />
         </Column>
       </FormFrameContext>
     </FormProvider>

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useRef, type ComponentRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { createStyles, SPACE } from '@/infrastructure/theme';

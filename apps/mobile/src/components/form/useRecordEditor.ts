@@ -1,3 +1,4 @@
+import { fieldLabel } from '@entitybook/core/history';
 import {
   recordTypes,
   type Change,
@@ -12,7 +13,6 @@ import { ApiError } from '@/infrastructure/api';
 import { newId } from '@/infrastructure/crypto';
 import { refresh, saveChanges, storedRow } from '@/infrastructure/store';
 import { t } from '../strings';
-import { fieldLabel } from './field-label';
 import { useZodForm } from './useZodForm';
 
 type Values = Record<string, unknown>;

@@ -1,9 +1,9 @@
+import { fieldLabel } from '@entitybook/core/history';
 import { useState } from 'react';
 import type { View } from 'react-native';
 import { ApiError } from '@/infrastructure/api';
 import { open } from '../layout/navigation';
 import { t } from '../strings';
-import { fieldLabel } from './field-label';
 import { useTask } from './useTask';
 import type { ZodForm } from './useZodForm';
 
@@ -52,7 +52,12 @@ export function useSubmission<Output>(
       return refuse(errors);
     });
 
+  // Refuses afterwards: a throw inside `handleSubmit` would keep the errors from their fields.
   const submit = () =>
-    void run(form.handleSubmit(saveOrExplain, (errors) => refuse(listErrors(errors))));
+    void run(async () => {
+      let invalid: [string, string][] = [];
+      await form.handleSubmit(saveOrExplain, (errors) => void (invalid = listErrors(errors)))();
+      if (invalid.length > 0) refuse(invalid);
+    });
   return { frame: { shownFields, submit }, run, busy, error };
 }

@@ -8,11 +8,10 @@ interface GapProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...rest }: GapProps) {
+  // Set apart, so that a style can replace one of them on the web too.
+  const space = gap === 'none' ? 0 : SPACE[gap];
   return (
-    <View
-      style={[{ gap: gap === 'none' ? 0 : SPACE[gap] }, grow && { flex: 1 }, style]}
-      {...rest}
-    />
+    <View style={[{ rowGap: space, columnGap: space }, grow && { flex: 1 }, style]} {...rest} />
   );
 }
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { useIsReadOnly, useProfile } from '@/infrastructure/store';
+import { useIsReadOnly } from '@/infrastructure/store';
 import { createStyles, usePalette } from '@/infrastructure/theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -66,7 +66,6 @@ export function TabBar({ active, addLabel, onAdd }: TabBarProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const showsChat = !useProfile()?.aiConsentRevoked;
   const tab = (name: TabName) => <Tab name={name} active={name === active} />;
   const add = () => {
     void impactAsync();
@@ -87,7 +86,7 @@ export function TabBar({ active, addLabel, onAdd }: TabBarProps) {
             {tab('deadlines')}
           </View>
           <View style={styles.pair}>
-            {showsChat && tab('chat')}
+            {tab('chat')}
             {tab('settings')}
           </View>
         </View>

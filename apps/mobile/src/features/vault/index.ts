@@ -6,7 +6,6 @@ export { isDamage } from './domain/errors';
 export { unwrapVaultKey } from './domain/vault-key';
 export { DocumentField } from './presentation/components/DocumentField';
 export { documentsSection } from './presentation/components/DocumentsTab';
-export { FormPage } from './presentation/components/FormPage';
 export { LockedNotice } from './presentation/components/LockedNotice';
 export { blamingField } from './presentation/components/passphrase-fields';
 export { LabelledProgress } from './presentation/components/TransferStatus';

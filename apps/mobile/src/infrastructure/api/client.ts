@@ -71,4 +71,4 @@ http.interceptors.response.use(undefined, async (failure: unknown) => {
   return http({ ...request, renewed: true } as Request);
 });
 
-client.setConfig({ axios: http });
+client.setConfig({ axios: http, baseURL: '' });

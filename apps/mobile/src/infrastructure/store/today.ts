@@ -20,5 +20,5 @@ export const stopFollowingCalendar = () => clearTimeout(midnightTimer);
 /** The device's local date, unless the server is the demo, which pins it. */
 export function useToday(): IsoDate {
   const deviceDate = useDeviceDate();
-  return serverInfo.useValue()?.pinnedDate ?? deviceDate;
+  return serverInfo.useValue()?.today ?? deviceDate;
 }

@@ -1,5 +1,7 @@
 import type { EntitySection } from '@/components';
+import { complianceSection } from '@/features/compliance';
 import { equitySection } from '@/features/equity';
+import { minutesSection } from '@/features/minutes';
 import { peopleSection } from '@/features/people';
 import { taxesSection } from '@/features/taxes';
 import { documentsSection } from '@/features/vault';
@@ -10,6 +12,8 @@ export const SECTIONS: [EntitySection, ...EntitySection[]] = [
   overviewSection,
   peopleSection,
   documentsSection,
+  complianceSection,
   equitySection,
   taxesSection,
+  minutesSection,
 ];

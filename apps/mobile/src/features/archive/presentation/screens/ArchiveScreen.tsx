@@ -1,5 +1,4 @@
-import { Screen, Section } from '@/components';
-import { FormPage } from '@/features/vault';
+import { FormPage, Screen, Section } from '@/components';
 import { t } from '../../strings';
 import { ExportCard } from '../components/ExportCard';
 import { RestoreCard } from '../components/RestoreCard';

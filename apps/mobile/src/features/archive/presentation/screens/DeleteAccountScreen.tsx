@@ -2,6 +2,7 @@ import { ENTITY_RECORD_NAMES } from '@entitybook/core/records';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
+  FormPage,
   Button,
   Card,
   confirm,
@@ -14,7 +15,6 @@ import {
   toast,
   useZodForm,
 } from '@/components';
-import { FormPage } from '@/features/vault';
 import { usePortfolio, useProfile } from '@/infrastructure/store';
 import { deleteAccount } from '../../data/delete-account';
 import { t } from '../../strings';
@@ -65,6 +65,7 @@ export function DeleteAccountScreen() {
         </Section>
         <Card>
           <Form
+            destructive
             online
             form={form}
             submitLabel={t('remove.submit')}

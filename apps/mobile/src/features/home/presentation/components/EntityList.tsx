@@ -1,5 +1,4 @@
-import { EmptyState, PageList, SearchBar, Section } from '@/components';
-import { DisclosureToggle } from '@/components/controls/Disclosure';
+import { DisclosureToggle, EmptyState, PageList, SearchBar, Section } from '@/components';
 import { usePortfolio } from '@/infrastructure/store';
 import { t } from '../../strings';
 import { DISSOLVED_TOGGLE, useEntityList } from '../hooks/useEntityList';

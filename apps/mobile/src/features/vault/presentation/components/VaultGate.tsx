@@ -2,6 +2,7 @@ import { passphraseSchema } from '@entitybook/core/vault';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import {
+  FormPage,
   Button,
   Card,
   Column,
@@ -17,7 +18,6 @@ import {
 import { unlockVault } from '../../data/passphrase';
 import { t } from '../../strings';
 import { useVaultStatus } from '../hooks/useVaultStatus';
-import { FormPage } from './FormPage';
 import { blamingField } from './passphrase-fields';
 
 const unlockSchema = z.object({ passphrase: passphraseSchema });

@@ -1,9 +1,19 @@
 import { formatNumber } from '@entitybook/core/common';
 import { sumBy } from 'es-toolkit';
-import { Button, Card, Fact, Notice, open, RowGroup, Screen, Section, Text } from '@/components';
+import {
+  FormPage,
+  Button,
+  Card,
+  Fact,
+  Notice,
+  open,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from '@/components';
 import { usePortfolio, useProfile } from '@/infrastructure/store';
 import { t } from '../../strings';
-import { FormPage } from '../components/FormPage';
 import { ResetForm } from '../components/ResetForm';
 import { useVaultStatus } from '../hooks/useVaultStatus';
 

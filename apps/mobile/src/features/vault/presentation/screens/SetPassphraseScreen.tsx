@@ -1,9 +1,8 @@
 import { newPassphraseSchema } from '@entitybook/core/vault';
-import { Button, Card, Form, Screen, Text, useZodForm } from '@/components';
+import { FormPage, Button, Card, Form, Screen, Text, useZodForm } from '@/components';
 import { signOut } from '@/infrastructure/store';
 import { createVault } from '../../data/passphrase';
 import { t } from '../../strings';
-import { FormPage } from '../components/FormPage';
 import { NewPassphraseFields } from '../components/passphrase-fields';
 
 export function SetPassphraseScreen() {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAwareScrollView } from '@/components';
+import { KeyboardAwareScrollView } from '../layout/keyboard';
 import { SPACE } from '@/infrastructure/theme';
 
 // Keeps a field's error and the button under it above the keyboard.

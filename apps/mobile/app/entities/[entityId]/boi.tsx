@@ -1,0 +1,1 @@
+export { BoiDateScreen as default } from '@/features/compliance';

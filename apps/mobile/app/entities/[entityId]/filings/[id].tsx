@@ -1,0 +1,1 @@
+export { FilingFormScreen as default } from '@/features/compliance';

@@ -1,0 +1,1 @@
+export { MinuteFormScreen as default } from '@/features/minutes';

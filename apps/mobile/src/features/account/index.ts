@@ -1,0 +1,3 @@
+export { PasswordScreen } from './presentation/screens/PasswordScreen';
+export { PlanScreen } from './presentation/screens/PlanScreen';
+export { SettingsScreen } from './presentation/screens/SettingsScreen';

@@ -1,0 +1,3 @@
+export { guardScreen, useReturnToSignIn } from './presentation/components/ScreenGuard';
+export { SignInScreen } from './presentation/screens/SignInScreen';
+export { VerifyLinkScreen } from './presentation/screens/VerifyLinkScreen';
