@@ -37,7 +37,7 @@ export { useParsedValues, useZodForm, type ZodForm } from './form/useZodForm';
 export { AppFrame } from './layout/AppFrame';
 export { CrashScreen } from './layout/CrashScreen';
 export type { EntitySection, EntityTabProps } from './layout/entity-section';
-export { KeyboardAvoidingView, KeyboardAwareScrollView } from './layout/keyboard';
+export { KeyboardAvoidingView } from './layout/keyboard';
 export { goBack, open, replaceWith } from './layout/navigation';
 export { Page, PageList, Strip } from './layout/Page';
 export { recordScreen, WithEntity, WithRow, type RecordScreenProps } from './layout/route-records';
