@@ -70,7 +70,8 @@ export async function startS3() {
     'ip.bind': HOST,
     'master.telemetry': false,
     'master.volumeSizeLimitMB': 128,
-    'volume.max': 64,
+    // Each test's bucket takes seven volumes, and writes fail once they run out.
+    'volume.max': 700,
     s3: true,
     's3.config': config,
     's3.port.iceberg': 0,

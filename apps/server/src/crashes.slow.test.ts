@@ -53,7 +53,8 @@ async function killDuring(server, jobs, replies) {
         if (++done === replies) server.process.kill('SIGKILL');
       }
     } catch (error) {
-      if (done < replies) throw error;
+      if (done < replies)
+        throw new Error(`The server printed:\n${server.output()}`, { cause: error });
     }
   }
   await Promise.all([exited, ...jobs.map(repeat)]);

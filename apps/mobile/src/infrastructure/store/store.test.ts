@@ -35,7 +35,7 @@ async function cacheWritten() {
 
 beforeEach(async () => {
   await forgetAccount();
-  jest.resetAllMocks();
+  jest.clearAllMocks();
   api.getProfile.mockResolvedValue({ data: profile });
   api.getOwnerRecords.mockResolvedValue({
     status: 200,
@@ -47,10 +47,11 @@ beforeEach(async () => {
 });
 
 test('a cold start opens the records from the device alone', async () => {
-  const stop = jest.spyOn(shelf, 'write').mockResolvedValue();
+  // Empties memory alone, as the end of a process does.
+  const frozen = ['write', 'remove'].map((name) => jest.spyOn(shelf, name).mockResolvedValue());
   useRecords.setState(NO_RECORDS);
   await resumeSession();
-  stop.mockRestore();
+  for (const spy of frozen) spy.mockRestore();
   expect(storedPortfolio().entities).toEqual([records]);
   expect(api.getEntityRecords).toHaveBeenCalledTimes(1);
 });
