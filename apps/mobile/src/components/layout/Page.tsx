@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refresh } from '@/infrastructure/store';
 import { SPACE, usePalette } from '@/infrastructure/theme';
 import { Column } from './Stack';
+import { useIsCollapsed } from './useIsCollapsed';
 
 // Clears the tab bar's raised button.
 const END_ROOM = 48;
+const LONGEST_LIST_KEPT_COLLAPSED = 60;
 
 /** What every scrolling page shares: margins, room at the end and pull to refresh. */
 function usePageProps() {
@@ -59,9 +61,12 @@ export function PageList<Item>({
   footer,
   empty,
 }: PageListProps<Item>) {
+  const pageProps = usePageProps();
+  // Rows with no height all count as in view, so a long list would draw every one of them.
+  if (useIsCollapsed() && items.length > LONGEST_LIST_KEPT_COLLAPSED) return null;
   return (
     <FlashList
-      {...usePageProps()}
+      {...pageProps}
       data={items}
       keyExtractor={keyOf}
       getItemType={shapeOf}

@@ -111,8 +111,14 @@ async function writeDifferences(key: Uint8Array, written: RecordsState, state: R
 let stopWriting = () => {};
 let writes = Promise.resolve();
 
+function closeCache() {
+  stopWriting();
+  return writes;
+}
+
 /** Fills the store from the device's encrypted copy, and keeps that copy current from then on. */
 export async function openCache(accountId: string) {
+  await closeCache();
   const key = await loadKey(accountId);
   let written = await readState(key);
   useRecords.setState(written);
@@ -127,8 +133,7 @@ export async function openCache(accountId: string) {
 }
 
 export async function wipeCache(accountId: string) {
-  stopWriting();
-  await writes;
+  await closeCache();
   useRecords.setState(NO_RECORDS);
   await secrets.remove(keyName(accountId));
   await shelf.clear();

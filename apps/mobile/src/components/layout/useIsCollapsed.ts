@@ -1,0 +1,2 @@
+/** On a phone, a screen that is covered keeps its size. */
+export const useIsCollapsed = () => false;
